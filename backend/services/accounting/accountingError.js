@@ -1,0 +1,15 @@
+/**
+ * A failure that a person can be shown. `outcome` tells the caller what it may assume:
+ * - `refused`: the package did nothing.
+ * - `unknown`: the request may have been carried out, so it may only be repeated unchanged.
+ * - `reconnect`: the package did nothing, and will do nothing until an Admin connects again.
+ */
+export class AccountingError extends Error {
+  constructor(outcome, message, { code, traceId, cause } = {}) {
+    super(message, { cause });
+    this.name = 'AccountingError';
+    this.outcome = outcome;
+    this.code = code;
+    this.traceId = traceId;
+  }
+}
