@@ -1,0 +1,25 @@
+import * as blueFlags from './blueFlags.js';
+import * as company from './company.js';
+import * as contracts from './contracts.js';
+import * as customers from './customers.js';
+import * as placement from './placement.js';
+import * as railcars from './railcars.js';
+import * as tracks from './tracks.js';
+import * as yards from './yards.js';
+
+const SUBJECTS = [
+  // One line a subject.
+  blueFlags,
+  company,
+  contracts,
+  customers,
+  placement,
+  railcars,
+  tracks,
+  yards,
+];
+
+/** Every action by its exported name. Devices store that name in their queues, so a released one never changes. */
+export const ACTIONS = Object.fromEntries(
+  SUBJECTS.flatMap((subject) => Object.entries(subject)).filter(([, value]) => value.path && value.permission),
+);

@@ -1,0 +1,26 @@
+import { areas, items, locations, movements } from './inventory.js';
+import { commodities, companies, contracts, customers, users } from './office.js';
+import { railcarEvents, railcars } from './railcars.js';
+import { shipmentLines, shipments } from './shipments.js';
+import { blueFlags, spots, tracks, yards } from './yard.js';
+
+// Rows are saved in this order, so a table comes after every table that it refers to.
+export const TABLES = {
+  companies,
+  users,
+  customers,
+  commodities,
+  contracts,
+  yards,
+  tracks,
+  spots,
+  blueFlags,
+  shipments,
+  shipmentLines,
+  railcars,
+  railcarEvents,
+  areas,
+  locations,
+  items,
+  movements,
+};
