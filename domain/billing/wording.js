@@ -5,13 +5,15 @@ import { UNITS } from '../commodities.js';
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const BILLED_UNITS = { ...UNITS, day: { label: 'day', plural: 'days' }, month: { label: 'month', plural: 'months' } };
 
-export const monthText = (date) => `${MONTHS[Number(date.slice(5, 7)) - 1]} ${date.slice(0, 4)}`;
-export const dateText = (date) => `${Number(date.slice(8))} ${monthText(date)}`;
+const monthName = (date) => MONTHS[Number(date.slice(5, 7)) - 1];
+const dayText = (date) => `${monthName(date)} ${Number(date.slice(8))}`;
+
+export const monthText = (date) => `${monthName(date)} ${date.slice(0, 4)}`;
+export const dateText = (date) => `${dayText(date)}, ${date.slice(0, 4)}`;
 
 export function spanText({ from, to }) {
   if (from === to) return dateText(from);
-  const start = from.slice(0, 4) === to.slice(0, 4) ? dateText(from).slice(0, -5) : dateText(from);
-  return `${start} to ${dateText(to)}`;
+  return `${from.slice(0, 4) === to.slice(0, 4) ? dayText(from) : dateText(from)} to ${dateText(to)}`;
 }
 
 export const periodText = ({ periodStart, periodEnd }) => spanText({ from: periodStart, to: periodEnd });
@@ -34,4 +36,4 @@ export const rateText = (rate, unit) => `${numberText(rate)} per ${BILLED_UNITS[
 
 /** Names the first few of a long list, and counts the rest. */
 export const listText = (names, most = 4) =>
-  names.length > most ? `${names.slice(0, most).join(', ')} and ${names.length - most} more` : names.join(', ');
+  names.length > most ? `${names.slice(0, most).join('; ')} and ${names.length - most} more` : names.join('; ');

@@ -89,7 +89,7 @@ describe('handling', () => {
       {
         code: 'no_rate',
         message: 'No rate for commodity',
-        detail: '2 tons of Coal, inbound, 5 Jan 2026. Add the rate to the contract that starts on 1 Jan 2025.',
+        detail: '2 tons of Coal, inbound, Jan 5, 2026. Add the rate to the contract that starts on Jan 1, 2025.',
         blocks: true,
       },
     ]);
@@ -113,7 +113,7 @@ describe('prorated storage', () => {
     assert.deepEqual([line.amount, line.qty, line.label, rest], ['100.00', '10', 'Storage of Coal, lot HT-77', []]);
     assert.equal(
       line.working,
-      'In 1 Jan 2026, out 11 Jan 2026; 10 of 31 days (1 Jan to 10 Jan 2026) at 310.00 per month',
+      'In Jan 1, 2026, out Jan 11, 2026; 10 of 31 days (Jan 1 to Jan 10, 2026) at 310.00 per month',
     );
   });
 
@@ -154,7 +154,7 @@ describe('prorated storage', () => {
     const contracts = [contract({ startDate: '2026-01-10', endDate: '2026-01-20' })];
     const items = [item('2026-01-03', '2026-01-06'), item('2026-01-05', '2026-01-23', { rootItemId: 'other' })];
     const [{ message, blocks }] = bill('storage', items, JANUARY, contracts).problems;
-    assert.equal(message, 'No contract covers the goods on hand 3 Jan to 9 Jan 2026, 21 Jan to 22 Jan 2026');
+    assert.equal(message, 'No contract covers the goods on hand Jan 3 to Jan 9, 2026; Jan 21 to Jan 22, 2026');
     assert.equal(blocks, true);
   });
 
@@ -201,7 +201,7 @@ describe('demurrage', () => {
     assert.equal(amount, '150.00');
     assert.equal(
       working,
-      'Arrived 27 Jan 2026 10:00, released 4 Feb 2026 09:00, 3 days free; 3 days (1 Feb to 3 Feb 2026) at 50.00 per day',
+      'Arrived Jan 27, 2026 10:00, released Feb 4, 2026 09:00, 3 days free; 3 days (Feb 1 to Feb 3, 2026) at 50.00 per day',
     );
   });
 
@@ -225,7 +225,7 @@ describe('demurrage', () => {
     const { lines, problems } = bill('demurrage', [visit], JANUARY, [contract({ startDate: '2026-01-28' })]);
     assert.deepEqual(lines, []);
     assert.deepEqual([problems[0].message, problems[0].blocks], ['Not billable: no contract', false]);
-    assert.match(problems[0].detail, /ABCX 123456 \(arrived 27 Jan 2026\)/);
+    assert.match(problems[0].detail, /ABCX 123456 \(arrived Jan 27, 2026\)/);
   });
 });
 
@@ -268,7 +268,7 @@ test('the next period follows the last invoice, and skipped dates are warned of'
   const march = { periodStart: '2026-03-01', periodEnd: '2026-03-31', kinds: ['handling', 'storage'] };
   assert.deepEqual(
     gapWarnings(march, [january], '2026-01-20').map(({ message }) => message),
-    ['No invoice covers handling for 20 Jan to 28 Feb 2026', 'No invoice covers storage for 1 Feb to 28 Feb 2026'],
+    ['No invoice covers handling for Jan 20 to Feb 28, 2026', 'No invoice covers storage for Feb 1 to Feb 28, 2026'],
   );
 });
 
