@@ -1,0 +1,2 @@
+/** Other ways in, shown under the Sign in button. */
+export const SIGN_IN_EXTRAS = [];

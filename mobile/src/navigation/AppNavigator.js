@@ -1,0 +1,108 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../components/kit';
+import { colors } from '../constants/theme';
+import { RouteScreen } from './RouteScreen';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+import { TABS, linkingFor, routeNamed, routesFor, screenAt, stateShowing } from './links';
+import { tabsFor } from './menu';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const navigationRef = createNavigationContainerRef();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page } };
+const screenOptions = { headerShown: false };
+const documentTitle = { formatter: (options) => [options?.title, 'Transload Yard'].filter(Boolean).join(' · ') };
+
+const screensOf = (Navigator, definitions, props) =>
+  definitions.map((definition) => (
+    <Navigator.Screen key={definition.name} name={definition.name} options={{ title: definition.title }}>
+      {(screenProps) => <RouteScreen definition={definition} {...props} {...screenProps} />}
+    </Navigator.Screen>
+  ));
+
+function RoleTabs({ role }) {
+  return (
+    <Tabs.Navigator backBehavior="fullHistory" screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
+      {screensOf(Tabs, tabsFor(role), { role, isTab: true })}
+    </Tabs.Navigator>
+  );
+}
+
+/** The nearest screen in the history that has a menu entry. */
+function currentMenuName() {
+  const names = (navigationRef.getRootState()?.routes ?? []).map(
+    ({ name, state }) => state?.routes[state.index ?? 0].name ?? name,
+  );
+  return names.findLast((name) => routeNamed(name)?.menu);
+}
+
+function SessionNavigator({ status, user, awaited }) {
+  const role = user?.role;
+  const wide = useIsWide();
+  const [currentName, setCurrentName] = useState();
+  const [initialState] = useState(() =>
+    status === 'ready' && awaited.current ? stateShowing(awaited.current, { status, role }) : undefined,
+  );
+  useEffect(() => {
+    if (status === 'ready') awaited.current = null;
+  }, [status, awaited]);
+
+  const linking = useMemo(() => {
+    const links = linkingFor({ status, role });
+    function getStateFromPath(path) {
+      // A link that needs a signed-in user is opened once there is one.
+      const screen = screenAt(path);
+      if (status !== 'ready' && screen && !routeNamed(screen.name).access) awaited.current = screen;
+      return links.getStateFromPath(path);
+    }
+    return { ...links, getStateFromPath };
+  }, [status, role, awaited]);
+
+  // Tab screens are in the stack too, so that any screen can open any other by name alone.
+  const navigator = useMemo(
+    () => (
+      <Stack.Navigator
+        initialRouteName={stateShowing(null, { status, role }).routes[0].name}
+        screenOptions={screenOptions}
+      >
+        {status === 'ready' ? <Stack.Screen name={TABS}>{() => <RoleTabs role={role} />}</Stack.Screen> : null}
+        {screensOf(Stack, routesFor(status), { role })}
+      </Stack.Navigator>
+    ),
+    [status, role],
+  );
+
+  const followScreen = () => setCurrentName(currentMenuName());
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      {...{ theme, linking, initialState, documentTitle }}
+      onReady={followScreen}
+      onStateChange={followScreen}
+    >
+      <View style={styles.frame}>
+        {wide && status === 'ready' ? (
+          <Sidebar user={user} currentName={currentName} onOpen={(name) => navigationRef.navigate(name)} />
+        ) : null}
+        <View style={styles.content}>{navigator}</View>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+/** Another user, role or stage of signing in starts a new history. */
+export function AppNavigator({ status, user }) {
+  const awaited = useRef(null);
+  return <SessionNavigator key={`${status} ${user?.id} ${user?.role}`} {...{ status, user, awaited }} />;
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1, minWidth: 0 },
+});
