@@ -1,3 +1,5 @@
+const firebase = require('./firebase-files');
+
 const BRAND = '#0F3D26';
 const APP_ID = process.env.APP_ID || 'com.example.transloadyard';
 const apiUrl = (process.env.EXPO_PUBLIC_API_URL || 'http://127.0.0.1:8080').replace(/\/+$/, '');
@@ -9,9 +11,10 @@ module.exports = {
   version: require('./package.json').version,
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebase.ios },
   android: {
     package: APP_ID,
+    googleServicesFile: firebase.android,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
     // A restored backup would send another phone's queue a second time.
     allowBackup: false,
@@ -25,9 +28,15 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single', themeColor: BRAND },
   experiments: { baseUrl: '/app' },
-  extra: { apiUrl },
+  extra: { apiUrl, crashReports: firebase.isSetUp },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: apiUrl.startsWith('http:') } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: apiUrl.startsWith('http:') },
+        ios: firebase.isSetUp ? { useFrameworks: 'dynamic' } : {},
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -48,5 +57,6 @@ module.exports = {
     ],
     '@react-native-community/datetimepicker',
     'expo-web-browser',
+    ...(firebase.isSetUp ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ],
 };

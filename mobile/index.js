@@ -1,4 +1,5 @@
 import './src/services/randomValues';
+import './src/services/crashReports';
 import { registerRootComponent } from 'expo';
 import App from './App';
 

@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { reportCrash } from '../services/crashReports';
 import { Screen } from './kit';
 
 /** The queue lives outside React, so a screen that fails takes no unsent work with it. */
@@ -7,6 +8,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
   }
 
   render() {

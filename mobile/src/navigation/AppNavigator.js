@@ -5,6 +5,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../components/kit';
 import { colors } from '../constants/theme';
+import { setCrashReportUser } from '../services/crashReports';
 import { RouteScreen } from './RouteScreen';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -99,6 +100,7 @@ function SessionNavigator({ status, user, awaited }) {
 /** Another user, role or stage of signing in starts a new history. */
 export function AppNavigator({ status, user }) {
   const awaited = useRef(null);
+  useEffect(() => setCrashReportUser(user?.id), [user?.id]);
   return <SessionNavigator key={`${status} ${user?.id} ${user?.role}`} {...{ status, user, awaited }} />;
 }
 
