@@ -7,6 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Transload Yard</title>
+    <link rel="icon" href="/app/favicon.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <style>
       html,
       body,

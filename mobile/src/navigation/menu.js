@@ -17,11 +17,11 @@ export function mayOpen(route, role) {
 }
 
 /** The one list behind the sidebar, the tiles and the tabs. */
-export const menuFor = (role) =>
+export const menuFor = (role, { except } = {}) =>
   Object.entries(GROUPS)
     .map(([key, group]) => ({
       ...group,
-      routes: ROUTES.filter((route) => route.menu?.group === key && mayOpen(route, role)).sort(
+      routes: ROUTES.filter((route) => route.menu?.group === key && mayOpen(route, role) && !except?.(route)).sort(
         (a, b) => a.menu.order - b.menu.order,
       ),
     }))

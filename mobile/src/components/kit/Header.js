@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   back: { marginLeft: -space.md, marginRight: -space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: touch.min, justifyContent: 'center' },
 });

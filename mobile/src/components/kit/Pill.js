@@ -15,7 +15,9 @@ export function Pill({ label, tone = 'grey', icon, style }) {
 }
 
 /** Marks a record whose latest change has not reached the server. */
-export function PendingBadge({ pending = true, label = 'Pending' }) {
+export function PendingBadge({ label = 'Pending', ...props }) {
+  // Bare, it always shows; `pending={undefined}` is a record that is not pending.
+  const { pending } = { pending: true, ...props };
   return pending ? <Pill tone="amber" icon="cloud-upload-outline" label={label} /> : null;
 }
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../constants/theme';
 import { IconButton } from './Button';
+import { DragArea, GestureRoot } from './DragArea';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
@@ -12,7 +12,8 @@ const SLIDE_DISTANCE = 80;
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 900;
 
-const settle = (offset) => Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: false }).start();
+const settle = (offset) =>
+  Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' }).start();
 
 function OpenSheet({
   title,
@@ -30,15 +31,11 @@ function OpenSheet({
   const [offset] = useState(() => new Animated.Value(wide ? 0 : SLIDE_DISTANCE));
   useEffect(() => settle(offset), [offset]);
 
-  const drag = Gesture.Pan()
-    .enabled(!wide)
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => offset.setValue(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      settle(offset);
-      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) onClose();
-    });
+  const follow = (distance) => offset.setValue(Math.max(0, distance));
+  function release(distance, velocity) {
+    settle(offset);
+    if (distance > CLOSE_DISTANCE || velocity > CLOSE_VELOCITY) onClose();
+  }
 
   const placement = !wide ? 'bottom' : side ? 'side' : 'centre';
   return (
@@ -49,7 +46,7 @@ function OpenSheet({
       aria-label={title}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureRoot style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, frames[placement], { paddingTop: insets.top }]}>
           <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
           <Animated.View
@@ -62,15 +59,13 @@ function OpenSheet({
             ]}
           >
             <View>
-              <GestureDetector gesture={drag}>
-                <View collapsable={false} style={styles.header}>
-                  <View style={[styles.handle, wide && styles.hidden]} />
-                  <Text variant="title" role="heading" aria-level={2}>
-                    {title}
-                  </Text>
-                  {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-                </View>
-              </GestureDetector>
+              <DragArea enabled={!wide} onDrag={follow} onRelease={release} style={styles.header}>
+                <View style={[styles.handle, wide && styles.hidden]} />
+                <Text variant="title" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+                {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+              </DragArea>
               <IconButton icon="close" label="Close" onPress={() => void onClose()} style={styles.close} />
             </View>
             {scroll ? (
@@ -88,7 +83,7 @@ function OpenSheet({
           </Animated.View>
         </KeyboardAvoidingView>
         <Overlays />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ export { Button, FloatingButton, IconButton } from './Button';
 export { Banner, Card, CountCard, ListCard, Section, Tile } from './Card';
 export { Chips, Segmented } from './Chips';
 export { DataList } from './DataList';
+export { GestureRoot } from './DragArea';
 export { Facts, InfoRow, ProgressBar, StatBoxes, Timeline } from './Facts';
 export { FilterBar, SearchField } from './Filters';
 export { BrandHeader } from './Header';

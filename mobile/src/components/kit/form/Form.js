@@ -5,11 +5,28 @@ import { Banner } from '../Card';
 import { Stack } from '../Layout';
 import { Screen } from '../Screen';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { confirm } from '../dialogs';
 import { useIsWide } from '../useIsWide';
 import { FormContext } from './bindable';
 
 const ErrorBanner = ({ form }) => (form.error ? <Banner tone="red" message={form.error} /> : null);
+
+/** By the save button: a refusal, or a pointer to field errors that may have scrolled out of sight. */
+function Outcome({ form }) {
+  const { errors } = useFormState({ control: form.control });
+  if (!form.error && Object.keys(errors).length === 0) return null;
+  return (
+    <Stack style={{ width: '100%' }}>
+      <ErrorBanner form={form} />
+      {form.error ? null : (
+        <Text variant="label" tone="red" align="center">
+          Not saved. Check the fields marked in red.
+        </Text>
+      )}
+    </Stack>
+  );
+}
 
 export function Form({ form, banner = true, children }) {
   return (
@@ -52,11 +69,7 @@ export function FormScreen({ form, submitLabel, guard = true, footer, children, 
       width="form"
       footer={
         <>
-          {form.error ? (
-            <Stack style={{ width: '100%' }}>
-              <ErrorBanner form={form} />
-            </Stack>
-          ) : null}
+          <Outcome form={form} />
           <SubmitButton form={form} title={submitLabel} style={wide && { minWidth: 180 }} />
           {footer}
         </>
@@ -79,7 +92,7 @@ export function FormSheet({ form, submitLabel, guard = true, footer, onClose, ch
       }}
       footer={
         <>
-          <ErrorBanner form={form} />
+          <Outcome form={form} />
           <SubmitButton form={form} title={submitLabel} />
           {footer}
         </>
