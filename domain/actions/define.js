@@ -7,7 +7,7 @@ import { id, optional } from '../shapes.js';
 import { TABLES } from '../tables/index.js';
 
 const ID_NAMESPACE = '7c1f6f0e-3b8a-4d0c-9a55-2e6b1f4d8c37';
-const CLOCK_TOLERANCE = 5 * MINUTE;
+export const CLOCK_TOLERANCE = 5 * MINUTE;
 
 export const derivedId = (parent, label) => uuidFromName(`${parent} ${label}`, ID_NAMESPACE);
 

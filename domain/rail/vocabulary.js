@@ -65,4 +65,5 @@ export const EVENT_KINDS = {
   removed: { label: 'Removed', undoable: true },
   undone: { label: 'Undone', undoable: true },
   corrected: { label: 'Corrected', undoable: false },
+  missed: { label: 'Missed by the railroad', undoable: false },
 };

@@ -1,0 +1,4 @@
+import { serveJobs } from '../workerPool.js';
+import { solve } from './solve.js';
+
+serveJobs(solve);
