@@ -72,7 +72,8 @@ function incomingCars(records, yardId, places) {
   for (const { railcarId, spotId } of places) {
     const car = waiting.get(railcarId);
     const spot = records.need('spots', spotId);
-    if (!car) throw invalid(`${records.need('railcars', railcarId).carNumber} is not waiting here. Plan again`, 'places');
+    if (!car)
+      throw invalid(`${records.need('railcars', railcarId).carNumber} is not waiting here. Plan again`, 'places');
     if (!spotExists(records, spot) || spot.outOfService || records.get('tracks', spot.trackId).yardId !== yardId) {
       throw invalid(`${spotName(records, spotId)} cannot take a car. Plan again`, 'places');
     }

@@ -81,7 +81,8 @@ export function decideRows(records, yardId, rows, now) {
 
   function newArrival(car, values, notes) {
     const arrival = arrivalOf(values);
-    if (!arrival && ['Y', 'Z'].includes(values.sightCode)) notes.push('The sight code has no date, so no clock starts.');
+    if (!arrival && ['Y', 'Z'].includes(values.sightCode))
+      notes.push('The sight code has no date, so no clock starts.');
     if (!arrival || !car?.arrivedAt) return arrival;
     if (sameTime(car.arrivedAt, arrival.at) || !arrival.replaces) return null;
     const nextStep = car.placedAt ?? car.releasedAt;
@@ -111,7 +112,8 @@ export function decideRows(records, yardId, rows, now) {
 
   function decide(row, notes) {
     const car = liveCar(records, row.carNumber);
-    const differs = ([field, value]) => !car || (field === 'etaAt' ? !sameTime(car.etaAt, value) : car[field] !== value);
+    const differs = ([field, value]) =>
+      !car || (field === 'etaAt' ? !sameTime(car.etaAt, value) : car[field] !== value);
     const details = Object.fromEntries(Object.entries(lookup.details(row.values, notes)).filter(differs));
     // The railroad's waybill says "loaded" until the car is released, whatever the crew have taken off.
     if (car?.placedAt && row.values.sightCode) delete details.loadState;

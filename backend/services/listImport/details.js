@@ -3,7 +3,10 @@ import { spotsOf, tracksOf } from '../../../domain/rail/layout.js';
 import { CAR_TYPES } from '../../../domain/rail/vocabulary.js';
 
 const loosely = (text) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
-const withoutWord = (text, word) => loosely(text).replace(new RegExp(`^${word}`), '').replace(/^0+(?=\d)/, '');
+const withoutWord = (text, word) =>
+  loosely(text)
+    .replace(new RegExp(`^${word}`), '')
+    .replace(/^0+(?=\d)/, '');
 const quoted = (text) => `"${text.slice(0, 60)}"`;
 
 /** Finds a row by its name, exactly if it can and otherwise ignoring case and punctuation, but never by a guess. */

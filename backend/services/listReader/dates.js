@@ -3,9 +3,11 @@ import { DateTime } from 'luxon';
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const MONTH_NAME =
   /(?<![a-z])(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])/;
-const FILLER = /\b(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|at|of|hrs?)\b\.?|(?<=\d)(?:st|nd|rd|th)\b/g;
+const FILLER =
+  /\b(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|at|of|hrs?)\b\.?|(?<=\d)(?:st|nd|rd|th)\b/g;
 const ZONE_HOURS = { z: 0, utc: 0, gmt: 0, est: -5, edt: -4, cst: -6, cdt: -5, mst: -7, mdt: -6, pst: -8, pdt: -7 };
-const ZONE = /(?<=[\d m])(z|utc|gmt|[ecmp][sd]t)$|(?<=:\d\d(?:\.\d+)? ?(?:[ap]m ?)?)(?:utc|gmt)?([+-]\d\d)(?::?(\d\d))?$/;
+const ZONE =
+  /(?<=[\d m])(z|utc|gmt|[ecmp][sd]t)$|(?<=:\d\d(?:\.\d+)? ?(?:[ap]m ?)?)(?:utc|gmt)?([+-]\d\d)(?::?(\d\d))?$/;
 const CLOCK = /(?<!\d)(\d{1,2})(?:[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?([ap]m)?|(?:\.(\d\d))? ?([ap]m))(?![\da-z])/;
 const FOUR_DIGIT_CLOCK = /^(.*\d.*[ t])([01]\d|2[0-3])([0-5]\d)$/;
 const NO_VALUE = /^(?:-+|–|—|\?+|n\/?a|#n\/a|tb[adc]|none|null|unknown)$/i;

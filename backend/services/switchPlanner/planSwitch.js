@@ -9,7 +9,17 @@ import { boardsOf, explainer } from './reasons.js';
 
 const solveOnThread = createWorkerPool(new URL('./worker.js', import.meta.url), { timeoutMs: 15_000 });
 
-const TABLES_READ = ['companies', 'users', 'commodities', 'contracts', 'yards', 'tracks', 'spots', 'blueFlags', 'railcars'];
+const TABLES_READ = [
+  'companies',
+  'users',
+  'commodities',
+  'contracts',
+  'yards',
+  'tracks',
+  'spots',
+  'blueFlags',
+  'railcars',
+];
 
 /** The yard may change while the solver runs, and a plan must describe one moment. */
 function snapshotOf(records) {

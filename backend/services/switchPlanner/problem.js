@@ -9,7 +9,8 @@ const LAST = Number.MAX_SAFE_INTEGER;
 const NO_DUE_DATE = 1e6;
 
 const kindOf = (records, car) => (car.commodityId ? records.get('commodities', car.commodityId).kind : null);
-const dueDay = (car) => (car.status === 'released' ? 0 : car.dueOutDate ? Date.parse(car.dueOutDate) / DAY : NO_DUE_DATE);
+const dueDay = (car) =>
+  car.status === 'released' ? 0 : car.dueOutDate ? Date.parse(car.dueOutDate) / DAY : NO_DUE_DATE;
 
 export const suits = (records, car, spot) =>
   !spot.outOfService && servesKind(spot, kindOf(records, car)) && allowsHazmat(spot, car);
@@ -78,7 +79,10 @@ export function describeProblem(records, yardId, pins, now) {
     pulls,
     places: [
       ...pinnedPlaces,
-      ...seats.map(({ car, track, index }) => ({ railcarId: candidates[car].car.id, spotId: layout[track].spots[index].id })),
+      ...seats.map(({ car, track, index }) => ({
+        railcarId: candidates[car].car.id,
+        spotId: layout[track].spots[index].id,
+      })),
     ],
   });
   return { problem: { tracks, cars }, visitOf };

@@ -53,7 +53,9 @@ export function explainer(records, { lines, boards, pins, now }) {
     const later = blockers(standing.indexOf(car)).filter((other) => dueOrder(other) > dueOrder(car));
     const buried = standing.filter((other, n) => dueOrder(other) < dueOrder(car) && blockers(n).includes(car));
     if (buried.length) return `It stands in front of ${andMore(buried)}, due out sooner.`;
-    return later.length ? `It stands behind ${andMore(later)}, due out later.` : 'It buries no car that is due out sooner.';
+    return later.length
+      ? `It stands behind ${andMore(later)}, due out later.`
+      : 'It buries no car that is due out sooner.';
   }
 
   function leftWaiting(car) {
