@@ -51,7 +51,7 @@ export function Button({ title, icon, variant = 'primary', small = false, loadin
     <Touchable
       aria-label={title}
       aria-busy={busy}
-      onPress={busy ? undefined : press}
+      onPress={() => loading || press()}
       hoverColor={hover}
       pressedColor={pressed}
       style={[styles.button, small && styles.small, { backgroundColor: fill, borderColor: edge }, style]}
