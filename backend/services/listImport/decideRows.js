@@ -51,9 +51,9 @@ export function decideRows(records, yardId, rows, now) {
   /** A result for a row that must not start or change a visit, or null. */
   function screen({ carNumber, values }) {
     const reported = arrivalOf(values)?.at ?? values.eventAt ?? values.placedAt;
-    if (latest(reported, values.placedAt) > addTime(now, CLOCK_TOLERANCE)) {
-      return { outcome: 'error', message: `${when(latest(reported, values.placedAt))} is in the future.` };
-    }
+    const newest = latest(arrivalOf(values)?.at, values.placedAt, PROPOSALS[values.sightCode] && values.eventAt);
+    if (newest > addTime(now, CLOCK_TOLERANCE))
+      return { outcome: 'error', message: `${when(newest)} is in the future.` };
     const visits = records.everBy('railcars', 'carNumber', carNumber);
     const ended = visits.find((visit) => visit.departedAt && sameTime(visit.arrivedAt, values.arrivedAt));
     const car = liveCar(records, carNumber);

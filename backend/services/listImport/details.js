@@ -2,7 +2,11 @@ import { carDetails } from '../../../domain/actions/railcars.js';
 import { spotsOf, tracksOf } from '../../../domain/rail/layout.js';
 import { CAR_TYPES } from '../../../domain/rail/vocabulary.js';
 
-const loosely = (text) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+const loosely = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
 const withoutWord = (text, word) =>
   loosely(text)
     .replace(new RegExp(`^${word}`), '')

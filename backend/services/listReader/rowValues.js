@@ -27,6 +27,7 @@ const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
 
 const quoted = (text) => `"${text.slice(0, 40)}"`;
 const wholeNumber = (text) => text.replace(/^(\d+)[.,]0+$/, '$1');
+const word = (text) => wholeNumber(text).replace(/\.$/, '');
 const sightCodeOf = (text) => SIGHT_WORDS.find(([, words]) => words.test(text))?.[0] ?? text.toUpperCase().slice(0, 20);
 
 function writtenDate(cell, field) {
@@ -47,7 +48,7 @@ function readPlainValues(row, cell) {
   for (const field of TEXT_FIELDS) if (cell(field)) row.values[field] = wholeNumber(cell(field).replace(/\s+/g, ' '));
   if (cell('sightCode')) row.values.sightCode = sightCodeOf(cell('sightCode'));
   if (!cell('loadState')) return;
-  const state = LOAD_STATES.find(([, words]) => words.test(wholeNumber(cell('loadState'))));
+  const state = LOAD_STATES.find(([, words]) => words.test(word(cell('loadState'))));
   if (state) row.values.loadState = state[0];
   else row.notes.push(`Load state ${quoted(cell('loadState'))} is not loaded, part or empty, and was left out.`);
 }
@@ -66,7 +67,7 @@ export function readValues(rows, mapping, { timezone, now, dateOrder }) {
       const text = writtenDate(cell, field);
       if (!text) continue;
       if (!splits.has(text)) splits.set(text, splitDate(text));
-      if (field !== 'eventDate' || TIMED_CODES.includes(row.values.sightCode)) written.push({ row, field, text });
+      written.push({ row, field, text });
     }
   }
 
@@ -78,12 +79,15 @@ export function readValues(rows, mapping, { timezone, now, dateOrder }) {
     const id = `${past}${text}`;
     if (!resolved.has(id)) resolved.set(id, resolveDate(splits.get(text), { timezone, now, order, past }));
     const { time, hasClock, ambiguous } = resolved.get(id);
+    // The date of a sighting on the road sets no time; it only tells this visit from an earlier one.
+    const setsTime = field !== 'eventDate' || TIMED_CODES.includes(row.values.sightCode);
     const subject = `${LIST_FIELDS[field]} ${quoted(text)}`;
     if (time) {
       row.values[key] = field === 'dueOut' ? time.toISODate() : new Date(time.toMillis()).toISOString();
-      if (past && !hasClock) row.notes.push(`${subject} has no time of day, so midnight is used.`);
+      if (past && setsTime && !hasClock) row.notes.push(`${subject} has no time of day, so midnight is used.`);
       continue;
     }
+    if (!setsTime && !ambiguous) continue;
     row.outcome = 'error';
     row.message ??= ambiguous
       ? `${subject} could be ${ambiguous.mdy} or ${ambiguous.dmy}. Choose the date order.`

@@ -14,6 +14,7 @@ export const MAX_RECORDS = LIST_LIMITS.rows + 50;
 // An apostrophe in front is how spreadsheets, and our own export, keep text from being taken for a formula.
 const tidy = (text) =>
   text
+    .normalize('NFKC')
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
