@@ -17,7 +17,7 @@ const inReadingOrder = (lines) =>
 function adjustmentsOf(kind, { subjects, invoices, lines }, context) {
   if (!subjects.length && !lines.length) return [];
   return invoices.flatMap((invoice) => {
-    const billed = lines.filter((line) => line.periodInvoiceId === invoice.id);
+    const billed = lines.filter((line) => (line.adjustsInvoiceId ?? line.invoiceId) === invoice.id);
     return inReadingOrder(adjustmentsTo(invoice, CHARGES[kind](subjects, periodSpan(invoice), context), billed));
   });
 }

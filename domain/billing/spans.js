@@ -1,4 +1,4 @@
-import { addDays, addTime, daysBetween, inZone, localDate, MINUTE } from '../calendar.js';
+import { addDays, addTime, daysBetween, HOUR, inZone, localDate, MINUTE, startOfDate } from '../calendar.js';
 
 // A span is `{from, to}`: local dates, both included.
 
@@ -49,6 +49,12 @@ export function gapsIn(span, covers) {
   }
   return from <= span.to ? [...gaps, { from, to: span.to }] : gaps;
 }
+
+/** Two instants that enclose a span, with an hour to spare for a midnight that the clocks repeat. */
+export const instantsAround = ({ from, to }, zone) => [
+  addTime(startOfDate(from, zone), -HOUR),
+  addTime(startOfDate(addDays(to, 1), zone), HOUR),
+];
 
 /** Gives a quick `localDate` for one zone: it asks the time zone database once a day, except when the clocks change. */
 export function localDatesIn(zone) {
