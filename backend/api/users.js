@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { inviteUser, updateUser } from '../../domain/actions/company.js';
+import { issueInvitation } from '../crud/invitations.js';
+import { recordShape } from '../schemas/common.js';
+
+export default function userRoutes(api, { secrets, settings }) {
+  api.records('users', { orderBy: ['name', 'id'] });
+  api.action(updateUser);
+  api.action(inviteUser, {
+    secretReply: true,
+    reply: z.object({ user: recordShape('users'), inviteToken: z.string(), inviteUrl: z.url() }),
+    async work(tx, input) {
+      const { user } = await tx.perform(inviteUser, input);
+      const inviteToken = await issueInvitation(tx, secrets, user.id);
+      return { user, inviteToken, inviteUrl: `${settings.publicUrl}/app/invite?token=${inviteToken}` };
+    },
+  });
+}

@@ -1,0 +1,25 @@
+import { parseCarSearch } from '../../domain/carNumber.js';
+import { carView } from '../../domain/rail/views.js';
+import { IN_PLAY } from '../core/ledger/rows.js';
+import { pageOf } from '../core/paging.js';
+import { matching, rowsOf } from './records.js';
+
+/** `matchesCarSearch` in SQL. */
+function searched(query, text) {
+  const search = parseCarSearch(text);
+  if (!search) return query.where((row) => row.lit(false));
+  const { mark, digits } = search;
+  const patterns = [`${mark}% %${digits}`];
+  if (digits.startsWith('0')) patterns.push(`${mark}% ${digits.replace(/^0+/, '')}`);
+  if (mark) patterns.push(`${mark}% ${digits}%`);
+  return query.where((row) => row.or(patterns.map((pattern) => row('carNumber', 'like', pattern))));
+}
+
+/** Newest visit first. */
+export async function listCars(tx, { q, cursor, limit, ...filters }) {
+  let query = matching(rowsOf(tx.db, tx.companyId, 'railcars').where('voided', '=', false), filters);
+  if (filters.status && filters.status !== 'departed') query = query.where(IN_PLAY);
+  if (q) query = searched(query, q);
+  const page = await pageOf(query, { orderBy: ['createdAt', 'id'], descending: true }, { cursor, limit });
+  return { ...page, items: page.items.map((car) => carView(tx.records, car, tx.now)) };
+}
