@@ -11,6 +11,8 @@ import { requirePermission } from './api/toolkit.js';
 import { openDatabase } from './core/database/index.js';
 import { migrate } from './core/database/migrate.js';
 import { sendError } from './core/errors.js';
+import { addHeaders } from './core/http/headers.js';
+import { serveWebApp } from './core/http/webApp.js';
 import { createLedger } from './core/ledger/index.js';
 import { createLive } from './core/live.js';
 import { loadSecrets } from './core/secrets.js';
@@ -60,16 +62,13 @@ export async function buildApp(settings, extend) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   app.addHook('onRoute', requirePermission);
-  // Devices correct their own clocks by this.
-  app.addHook('onSend', (request, reply, payload, done) => {
-    reply.header('x-server-time', Date.now());
-    done();
-  });
+  addHeaders(app, settings);
   await app.register(cookie);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });
   await extend?.(app);
+  await serveWebApp(app);
   await registerRoutes(app);
   return app;
 }

@@ -25,7 +25,7 @@ export function apiClient(url, token) {
     return reply.body;
   };
   const [get, post, patch, remove] = ['GET', 'POST', 'PATCH', 'DELETE'].map(insisting);
-  return { token, request, get, post, patch, delete: remove };
+  return { url, token, request, get, post, patch, delete: remove };
 }
 
 /** Checks a refusal's status and code and, when one is named, that it has a message for `field`. Gives the error. */
