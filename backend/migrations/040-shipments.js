@@ -8,6 +8,11 @@ export async function up(schema) {
     expectedAt: 'instant',
     status: 'text',
     createdBy: 'id -> users',
+    notes: 'text?',
+    createdAt: 'instant?',
+    arrivedAt: 'instant?',
+    startedAt: 'instant?',
+    endedAt: 'instant?',
   });
   await schema.records('shipmentLines', {
     shipmentId: 'id -> shipments',
@@ -15,6 +20,9 @@ export async function up(schema) {
     commodityId: 'id -> commodities',
     quantity: 'decimal',
     handledQty: 'decimal',
+    shortReason: 'text?',
+    endedAt: 'instant?',
   });
+  await schema.companyIndex('shipments', ['expectedAt', 'id']);
   await schema.companyIndex('shipmentLines', ['shipmentId']);
 }

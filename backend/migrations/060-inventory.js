@@ -6,6 +6,7 @@ export async function up(schema) {
     code: 'text',
     capacity: 'decimal?',
     capacityUnit: 'text?',
+    retired: 'boolean',
   });
   await schema.records('items', {
     yardId: 'id -> yards',
@@ -16,11 +17,14 @@ export async function up(schema) {
     quantity: 'decimal',
     receivedAt: 'instant',
     shippedAt: 'instant?',
+    movedAt: 'instant?',
     rootItemId: 'id',
     direct: 'boolean',
   });
   await schema.records('movements', {
     itemId: 'id -> items',
+    fromItemId: 'id? -> items',
+    reason: 'text?',
     rootItemId: 'id',
     customerId: 'id',
     commodityId: 'id',
@@ -37,4 +41,17 @@ export async function up(schema) {
     lat: 'number?',
     lng: 'number?',
   });
+  await schema.records('containers', {
+    shipmentId: 'id -> shipments',
+    isoNumber: 'text',
+    sizeType: 'text',
+    status: 'text',
+    locationId: 'id? -> locations',
+  });
+  await schema.companyIndex('containers', ['shipmentId']);
+  await schema.companyIndex('containers', ['isoNumber']);
+  await schema.companyIndex('items', ['locationId', 'inPlay']);
+  await schema.companyIndex('items', ['customerId', 'inPlay']);
+  await schema.companyIndex('items', ['inPlay', 'receivedAt', 'id']);
+  await schema.companyIndex('movements', ['rootItemId']);
 }

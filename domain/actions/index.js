@@ -4,6 +4,10 @@ import * as contracts from './contracts.js';
 import * as customers from './customers.js';
 import * as placement from './placement.js';
 import * as railcars from './railcars.js';
+import * as containers from './containers.js';
+import * as locations from './locations.js';
+import * as shipments from './shipments.js';
+import * as stock from './stock.js';
 import * as tracks from './tracks.js';
 import * as yards from './yards.js';
 
@@ -15,6 +19,10 @@ const SUBJECTS = [
   customers,
   placement,
   railcars,
+  containers,
+  locations,
+  shipments,
+  stock,
   tracks,
   yards,
 ];

@@ -64,6 +64,8 @@ export const EVENT_KINDS = {
   edited: { label: 'Details changed', undoable: true },
   removed: { label: 'Removed', undoable: true },
   undone: { label: 'Undone', undoable: true },
+  unloaded: { label: 'Unloaded', undoable: false },
+  loaded: { label: 'Loaded', undoable: false },
   corrected: { label: 'Corrected', undoable: false },
   missed: { label: 'Missed by the railroad', undoable: false },
 };

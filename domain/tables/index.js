@@ -1,7 +1,7 @@
 import { areas, items, locations, movements } from './inventory.js';
 import { commodities, companies, contracts, customers, users } from './office.js';
 import { railcarEvents, railcars } from './railcars.js';
-import { shipmentLines, shipments } from './shipments.js';
+import { containers, shipmentLines, shipments } from './shipments.js';
 import { blueFlags, spots, tracks, yards } from './yard.js';
 
 // Rows are saved in this order, so a table comes after every table that it refers to.
@@ -21,6 +21,7 @@ export const TABLES = {
   railcarEvents,
   areas,
   locations,
+  containers,
   items,
   movements,
 };

@@ -9,7 +9,7 @@ export const areas = defineTable({
 export const locations = defineTable({
   noun: 'location',
   resident: true,
-  fields: { yardId: 'id', areaId: 'id', code: 'text', capacity: 'decimal?', capacityUnit: 'text?' },
+  fields: { yardId: 'id', areaId: 'id', code: 'text', capacity: 'decimal?', capacityUnit: 'text?', retired: 'boolean' },
 });
 
 export const items = defineTable({
@@ -25,6 +25,8 @@ export const items = defineTable({
     quantity: 'decimal',
     receivedAt: 'instant',
     shippedAt: 'instant?',
+    // The latest time among its movements.
+    movedAt: 'instant?',
     // The item as first received; its own id for that one.
     rootItemId: 'id',
     // Went from car to truck, and bears no storage.
@@ -37,6 +39,9 @@ export const movements = defineTable({
   inPlay: never,
   fields: {
     itemId: 'id',
+    // On a split, the item that the goods left.
+    fromItemId: 'id?',
+    reason: 'text?',
     rootItemId: 'id',
     customerId: 'id',
     commodityId: 'id',

@@ -12,10 +12,31 @@ export const shipments = defineTable({
     expectedAt: 'instant',
     status: 'text',
     createdBy: 'id',
+    notes: 'text?',
+    createdAt: 'instant?',
+    arrivedAt: 'instant?',
+    startedAt: 'instant?',
+    endedAt: 'instant?',
   },
 });
 
 export const shipmentLines = defineTable({
   noun: 'shipment line',
-  fields: { shipmentId: 'id', position: 'integer', commodityId: 'id', quantity: 'decimal', handledQty: 'decimal' },
+  inPlay: (line) => line.endedAt === null,
+  fields: {
+    shipmentId: 'id',
+    position: 'integer',
+    commodityId: 'id',
+    quantity: 'decimal',
+    handledQty: 'decimal',
+    shortReason: 'text?',
+    // Its shipment's, so that both leave the devices together.
+    endedAt: 'instant?',
+  },
+});
+
+export const containers = defineTable({
+  noun: 'container',
+  inPlay: ({ status }) => status !== 'out',
+  fields: { shipmentId: 'id', isoNumber: 'text', sizeType: 'text', status: 'text', locationId: 'id?' },
 });

@@ -1,0 +1,33 @@
+import * as locationActions from '../../domain/actions/locations.js';
+import * as stockActions from '../../domain/actions/stock.js';
+import { id, optional, text } from '../../domain/shapes.js';
+import { listItems, listMovements } from '../crud/goods.js';
+import { needRow } from '../crud/records.js';
+import { pageQuery, pageShape, queryFlag, recordShape } from '../schemas/common.js';
+
+const item = recordShape('items');
+const filters = { yardId: optional(id), customerId: optional(id), locationId: optional(id), q: optional(text()) };
+
+export default function inventoryRoutes(api) {
+  api.records('areas', { filters: { yardId: optional(id) }, orderBy: ['name', 'id'] });
+  api.records('locations', { filters: { yardId: optional(id), areaId: optional(id) }, orderBy: ['code', 'id'] });
+  for (const action of Object.values({ ...locationActions, ...stockActions })) api.action(action);
+
+  api.read(
+    '/inventory',
+    { summary: 'List open items, oldest first', query: { ...filters, ...pageQuery }, reply: pageShape(item) },
+    listItems,
+  );
+  api.read('/inventory/:id', { summary: 'One item, open or closed', reply: item }, ({ db, companyId }, input) =>
+    needRow(db, companyId, 'items', input.id),
+  );
+  api.read(
+    '/inventory/:id/movements',
+    {
+      summary: "An item's movements, oldest first; `sinceReceipt` adds those from before it was split off",
+      query: { sinceReceipt: queryFlag },
+      reply: pageShape(recordShape('movements')),
+    },
+    listMovements,
+  );
+}
