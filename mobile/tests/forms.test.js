@@ -17,12 +17,6 @@ import {
 import { setCompanyFormat } from '../src/utils/format';
 import { renderScreen } from './support/render';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const shape = z.object({
   name,
   lot: optional(name),

@@ -10,3 +10,8 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: require('../../app.config') },
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
