@@ -1,6 +1,9 @@
+import { CarsNearFreeTime, CarsPastFreeTime } from './FreeTimeSections';
+
 /** Home, top to bottom. A section fetches its own data, and returns null when it has nothing to say. */
 export const HOME_SECTIONS = [
-  // Cars past free time
+  CarsPastFreeTime,
+  CarsNearFreeTime,
   // Cars empty and not released
   // The user's open tasks
   // Today's shipments

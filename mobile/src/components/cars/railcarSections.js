@@ -1,0 +1,2 @@
+/** More cards for Railcar detail, below its details. Each gets `{car}`, and returns null when it has nothing to say. */
+export const RAILCAR_SECTIONS = [];
