@@ -18,3 +18,7 @@ export const newCompanyShape = z.object({
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'Use a three-letter code, like USD'),
 });
+
+export const changePasswordShape = z.object({ currentPassword: typedPassword, password: newPassword });
+export const forgotPasswordShape = z.object({ email });
+export const resetPasswordShape = z.object({ token: text(), password: newPassword });

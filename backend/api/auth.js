@@ -3,7 +3,7 @@ import { unauthenticated } from '../../domain/errors.js';
 import { checkPassword, createAccount, hashPassword, userOf } from '../crud/accounts.js';
 import { attemptLimiter } from '../crud/attempts.js';
 import { acceptInvitation, findInvitation } from '../crud/invitations.js';
-import { endSession, rotateSession, SESSION_DAYS, startSession } from '../crud/sessions.js';
+import { endSession, rotateSession, SESSION_DAYS, startPasswordSession, startSession } from '../crud/sessions.js';
 import { refreshBody, signedIn } from '../schemas/auth.js';
 
 const COOKIE = 'yard_refresh';
@@ -54,7 +54,7 @@ export default function authRoutes(api, app) {
 
   post('sign-in', { summary: 'Sign in with a password', body: signInShape }, async (request, reply) => {
     const account = await limited(guessLimits(request, request.body.email), () => checkPassword(db, request.body));
-    return signIn(request, reply, account.id);
+    return sessionReply(request, reply, await startPasswordSession(db, account));
   });
 
   post('accept-invite', { summary: 'Join a company', body: acceptInviteShape }, async (request, reply) => {

@@ -1,11 +1,19 @@
 import { z } from 'zod';
 import { inviteUser, updateUser } from '../../domain/actions/company.js';
 import { issueInvitation } from '../crud/invitations.js';
+import { endSessionsOf } from '../crud/sessions.js';
 import { recordShape } from '../schemas/common.js';
 
 export default function userRoutes(api, { secrets, settings }) {
   api.records('users', { orderBy: ['name', 'id'] });
-  api.action(updateUser);
+  api.action(updateUser, {
+    async work(tx, input) {
+      const user = await tx.perform(updateUser, input);
+      // Otherwise reactivating someone would also let their lost phone back in.
+      if (!user.active && user.authSubject) await endSessionsOf(tx.db, user.authSubject);
+      return user;
+    },
+  });
   api.action(inviteUser, {
     secretReply: true,
     reply: z.object({ user: recordShape('users'), inviteToken: z.string(), inviteUrl: z.url() }),

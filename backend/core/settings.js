@@ -10,6 +10,11 @@ const variables = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   PUBLIC_URL: address.optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
+  QUICKBOOKS_CLIENT_ID: z.string().optional(),
+  QUICKBOOKS_CLIENT_SECRET: z.string().optional(),
+  QUICKBOOKS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
+  QUICKBOOKS_STAND_IN_URL: address.optional(),
+  SSO_ALLOW_LOOPBACK: z.enum(['on', 'off']).default('off'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -30,6 +35,15 @@ export function readSettings(env = process.env) {
     databaseUrl: values.DATABASE_URL,
     publicUrl: values.PUBLIC_URL,
     rateLimits: values.RATE_LIMITS === 'on',
+    quickBooks: {
+      clientId: values.QUICKBOOKS_CLIENT_ID,
+      clientSecret: values.QUICKBOOKS_CLIENT_SECRET,
+      environment: values.QUICKBOOKS_ENVIRONMENT,
+      standInUrl: values.QUICKBOOKS_STAND_IN_URL,
+    },
+    // The app gives up on a request at 20 s.
+    pushReplyMs: 15_000,
+    ssoAllowLoopback: values.SSO_ALLOW_LOOPBACK === 'on',
     logLevel: values.LOG_LEVEL,
     accessTokenSeconds: 15 * 60,
   };

@@ -27,6 +27,24 @@ export async function startSession(db, accountId) {
 
 export const endSession = (db, id) => db.deleteFrom('sessions').where('id', '=', id).execute();
 
+/** A reset that lands while the old password is being checked must not leave that sign-in alive. */
+export function startPasswordSession(db, { id, passwordHash }) {
+  return db.transaction().execute(async (trx) => {
+    // An update, for the lock that it takes on the account's row.
+    const { numUpdatedRows } = await trx
+      .updateTable('accounts')
+      .set({ passwordHash })
+      .where('id', '=', id)
+      .where('passwordHash', '=', passwordHash)
+      .executeTakeFirst();
+    if (!numUpdatedRows) throw unauthenticated('Wrong e-mail address or password');
+    return startSession(trx, id);
+  });
+}
+
+export const endSessionsOf = (db, accountId, keptId = '') =>
+  db.deleteFrom('sessions').where('accountId', '=', accountId).where('id', '!=', keptId).execute();
+
 /** The session after a refresh with `presented`, which is `{id, generation}`. */
 export async function rotateSession(db, presented) {
   const rotated = await db

@@ -18,8 +18,13 @@ export async function discoverProvider({ issuer, clientId, clientSecret }, { gua
     timeout: TIMEOUT_SECONDS,
     execute: [openid.enableNonRepudiationChecks, ...(allowLoopback ? [openid.allowInsecureRequests] : [])],
   });
+  const published = configuration.serverMetadata();
+  // The library lets Microsoft's any-tenant address through, where a stranger's tenant could claim an invitation.
+  if (new URL(published.issuer).href !== new URL(issuer).href) throw new Error('The provider names another issuer');
 
   return {
+    issuer: published.issuer,
+
     authorizationUrl({ redirectUri, state, nonce, codeChallenge }) {
       const url = openid.buildAuthorizationUrl(configuration, {
         redirect_uri: redirectUri,
@@ -41,14 +46,13 @@ export async function discoverProvider({ issuer, clientId, clientSecret }, { gua
         expectedNonce: nonce,
       });
       const claims = tokens.claims();
-      const needsUserInfo = !claims.email && configuration.serverMetadata().userinfo_endpoint;
+      const needsUserInfo = !claims.email && published.userinfo_endpoint;
       const profile = needsUserInfo
         ? await openid.fetchUserInfo(configuration, tokens.access_token, claims.sub)
         : claims;
       // Microsoft Entra never sends email_verified, so only an explicit "no" counts against the address.
       const hasEmail = typeof profile.email === 'string' && String(profile.email_verified) !== 'false';
       return {
-        issuer: claims.iss,
         subject: claims.sub,
         email: hasEmail ? profile.email.toLowerCase() : null,
         name: typeof profile.name === 'string' ? profile.name : null,

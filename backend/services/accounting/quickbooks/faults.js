@@ -1,6 +1,7 @@
 import { AccountingError } from '../accountingError.js';
 
 export const FAULT = { duplicateRequest: '600', throttled: '3001', duplicateName: '6240' };
+const BAD_REFERENCE = new Set(['610', '2500']);
 const LOST_ACCESS = new Set(['120', '3100', '3200']);
 
 /** A fault can come with HTTP 200, inside a query's reply, or with lower-case keys. */
@@ -20,7 +21,8 @@ function faultIn(json) {
 export function errorIn({ status, text, json, traceId }) {
   const fault = faultIn(json);
   const code = fault?.code ?? (json ? undefined : /<Error code="0*(\d+)"/.exec(text)?.[1]);
-  const error = (outcome, message) => new AccountingError(outcome, message, { code, traceId });
+  const error = (outcome, message) =>
+    new AccountingError(outcome, message, { code, traceId, isStaleMatch: BAD_REFERENCE.has(code) });
 
   if (status === 429 || code === FAULT.throttled) return error('unknown', 'QuickBooks is busy. Try again in a minute.');
   if (status === 401 || LOST_ACCESS.has(code))

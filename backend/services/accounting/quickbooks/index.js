@@ -17,7 +17,6 @@ function endpointsFor({ environment, standInUrl }) {
 export function quickBooksOnline({ clientId, clientSecret, environment, standInUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
   const endpoints = endpointsFor({ environment, standInUrl });
   return {
-    name: 'QuickBooks',
     isStandIn: Boolean(standInUrl),
     ...quickBooksOAuth({ clientId, clientSecret, endpoints, timeoutMs }),
     openBooks: ({ booksId: realmId, accessToken }) =>

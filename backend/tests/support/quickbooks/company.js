@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { validationFault } from './faults.js';
 
-/** One QuickBooks company as plain data, so that tests can arrange it and the demo can keep it in a file. */
+/** One QuickBooks company as plain data, so that tests can arrange it. */
 export function newCompany(overrides) {
   return {
     name: 'Stand-in Books',

@@ -1,0 +1,26 @@
+import { HOUR, toInstant } from '../../domain/calendar.js';
+import { randomToken } from '../core/secrets.js';
+
+const now = () => toInstant(Date.now());
+
+/** A token that works once, for an hour, and only for `purpose`. */
+export async function issueToken({ db, secrets }, purpose, accountId) {
+  const token = randomToken();
+  await db.deleteFrom('oneTimeTokens').where('expiresAt', '<=', now()).execute();
+  await db
+    .insertInto('oneTimeTokens')
+    .values({ tokenHash: secrets.digest(purpose, token), accountId, expiresAt: toInstant(Date.now() + HOUR) })
+    .execute();
+  return token;
+}
+
+/** The account that the token was issued to, for the first caller only. */
+export async function spendToken({ db, secrets }, purpose, token) {
+  const spent = await db
+    .deleteFrom('oneTimeTokens')
+    .where('tokenHash', '=', secrets.digest(purpose, token))
+    .where('expiresAt', '>', now())
+    .returning('accountId')
+    .executeTakeFirst();
+  return spent?.accountId;
+}
