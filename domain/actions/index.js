@@ -1,4 +1,5 @@
 import * as blueFlags from './blueFlags.js';
+import * as checks from './checks.js';
 import * as company from './company.js';
 import * as contracts from './contracts.js';
 import * as customers from './customers.js';
@@ -8,12 +9,14 @@ import * as containers from './containers.js';
 import * as locations from './locations.js';
 import * as shipments from './shipments.js';
 import * as stock from './stock.js';
+import * as tasks from './tasks.js';
 import * as tracks from './tracks.js';
 import * as yards from './yards.js';
 
 const SUBJECTS = [
   // One line a subject.
   blueFlags,
+  checks,
   company,
   contracts,
   customers,
@@ -23,6 +26,7 @@ const SUBJECTS = [
   locations,
   shipments,
   stock,
+  tasks,
   tracks,
   yards,
 ];

@@ -1,3 +1,4 @@
+import { inspections, photos, tasks } from './crew.js';
 import { areas, items, locations, movements } from './inventory.js';
 import { commodities, companies, contracts, customers, users } from './office.js';
 import { railcarEvents, railcars } from './railcars.js';
@@ -19,6 +20,9 @@ export const TABLES = {
   shipmentLines,
   railcars,
   railcarEvents,
+  tasks,
+  inspections,
+  photos,
   areas,
   locations,
   containers,
