@@ -19,6 +19,7 @@ import { loadSecrets } from './core/secrets.js';
 import { createTokens } from './core/tokens.js';
 import { useZodShapes } from './core/validation.js';
 import { liveSessions } from './crud/sessions.js';
+import { createOutbox } from './services/outbox.js';
 
 const openapi = {
   info: { title: 'Transload Yard API', version: '1' },
@@ -32,7 +33,10 @@ async function addCore(app, settings) {
   const { db } = database;
   const ledger = createLedger(database, secrets, app.log);
   const live = createLive({ database, ledger, liveSessions: (ids) => liveSessions(db, ids), log: app.log });
-  app.addHook('onClose', () => {
+  const outbox = createOutbox({ settings, db, secrets, log: app.log });
+  app.addHook('onListen', async () => outbox.start());
+  app.addHook('onClose', async () => {
+    await outbox.stop();
     live.stop();
     return database.close();
   });
@@ -47,6 +51,7 @@ async function addCore(app, settings) {
     db,
     ledger,
     live,
+    outbox,
     routeTable: [],
   };
   for (const [name, part] of Object.entries(parts)) app.decorate(name, part);

@@ -15,6 +15,8 @@ const variables = z.object({
   QUICKBOOKS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
   QUICKBOOKS_STAND_IN_URL: address.optional(),
   SSO_ALLOW_LOOPBACK: z.enum(['on', 'off']).default('off'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -26,6 +28,7 @@ export function readSettings(env = process.env) {
     throw new Error(`The setting ${name} is not valid: ${message}`);
   }
   const values = parsed.data;
+  if (values.SMTP_URL && !values.MAIL_FROM) throw new Error('The setting MAIL_FROM is needed with SMTP_URL');
   const dataDir = path.resolve(values.DATA_DIR);
   return {
     host: values.HOST,
@@ -44,6 +47,8 @@ export function readSettings(env = process.env) {
     // The app gives up on a request at 20 s.
     pushReplyMs: 15_000,
     ssoAllowLoopback: values.SSO_ALLOW_LOOPBACK === 'on',
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM,
     logLevel: values.LOG_LEVEL,
     accessTokenSeconds: 15 * 60,
   };

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { refuseChangeToBilled } from '../billing/contractTerms.js';
+import { STORAGE_BASES } from '../billing/vocabulary.js';
+import { dateText } from '../billing/wording.js';
 import { UNITS } from '../commodities.js';
 import { coversDate } from '../demurrage.js';
 import { invalid } from '../errors.js';
@@ -16,7 +19,7 @@ const terms = {
   startDate: date,
   endDate: optional(date),
   storageRate: rate,
-  storageBasis: choice(['monthly', 'prorated']),
+  storageBasis: choice(STORAGE_BASES),
   freeDays: integer(0, 365),
   demurrageRate: rate,
   rates: list(handlingRate).optional(),
@@ -25,7 +28,8 @@ const terms = {
 const compete = (a, b) =>
   a.commodityId === b.commodityId && a.unit === b.unit && (!a.direction || !b.direction || a.direction === b.direction);
 
-function check(records, contract) {
+function check(records, contract, act, before) {
+  refuseChangeToBilled(before, contract);
   records.need('customers', contract.customerId);
   if (contract.endDate && contract.endDate < contract.startDate) throw invalid('Ends before it starts', 'endDate');
   const overlapping = records
@@ -35,7 +39,10 @@ function check(records, contract) {
         other.id !== contract.id && (coversDate(other, contract.startDate) || coversDate(contract, other.startDate)),
     );
   if (overlapping) {
-    throw invalid(`Overlaps the contract that starts on ${overlapping.startDate}. End that one first`, 'startDate');
+    throw invalid(
+      `Overlaps the contract that starts on ${dateText(overlapping.startDate)}. End that one first`,
+      'startDate',
+    );
   }
   contract.rates.forEach((entry, index) => {
     const { name } = records.need('commodities', entry.commodityId);
@@ -49,4 +56,9 @@ const contract = { table: 'contracts', permission: 'customers.manage' };
 
 export const addContract = defineCreate({ ...contract, fields: { customerId: id, ...terms }, check });
 export const updateContract = defineUpdate({ ...contract, fields: terms, check });
-export const deleteContract = defineDelete(contract);
+export const deleteContract = defineDelete({
+  ...contract,
+  check(records, { billedThrough }) {
+    if (billedThrough) throw invalid('A final invoice has used this contract. End it instead');
+  },
+});

@@ -6,7 +6,7 @@ import { defineCreate, defineDelete, defineUpdate, refuseRepeat } from './define
 
 const permission = 'customers.manage';
 
-const contact = z.object({ name, role: optional(name), email: optional(email), phone: optional(text(40)) });
+export const contact = z.object({ name, role: optional(name), email: optional(email), phone: optional(text(40)) });
 
 const customer = {
   table: 'customers',

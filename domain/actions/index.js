@@ -3,6 +3,7 @@ import * as checks from './checks.js';
 import * as company from './company.js';
 import * as contracts from './contracts.js';
 import * as customers from './customers.js';
+import * as invoices from './invoices.js';
 import * as placement from './placement.js';
 import * as railcars from './railcars.js';
 import * as containers from './containers.js';
@@ -20,6 +21,7 @@ const SUBJECTS = [
   company,
   contracts,
   customers,
+  invoices,
   placement,
   railcars,
   containers,

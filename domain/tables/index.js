@@ -1,5 +1,6 @@
 import { inspections, photos, tasks } from './crew.js';
 import { areas, items, locations, movements } from './inventory.js';
+import { invoices } from './invoices.js';
 import { commodities, companies, contracts, customers, users } from './office.js';
 import { railcarEvents, railcars } from './railcars.js';
 import { containers, shipmentLines, shipments } from './shipments.js';
@@ -28,4 +29,5 @@ export const TABLES = {
   containers,
   items,
   movements,
+  invoices,
 };

@@ -44,5 +44,7 @@ export const contracts = defineTable({
     freeDays: 'integer',
     demurrageRate: 'decimal',
     rates: 'list',
+    // The last date that a final invoice has billed under it. From then on its rates are fixed.
+    billedThrough: 'date?',
   },
 });
