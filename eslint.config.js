@@ -101,7 +101,7 @@ export default [
   mayNotImport('backend/**', serverLimits),
   mayNotImport('backend/core/**', [...serverLimits, folders('api', 'schemas', 'crud', 'services')]),
   mayNotImport('backend/schemas/**', [...serverLimits, folders('api', 'crud', 'services')]),
-  mayNotImport('backend/{crud,services}/**', [...serverLimits, folders('api')]),
+  mayNotImport('backend/{crud,services,cli}/**', [...serverLimits, folders('api')]),
   mayNotImport('mobile/src/**', appLimits),
   mayNotImport('mobile/src/screens/**', [
     ...appLimits,

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -12,6 +13,8 @@ import { openDatabase } from './core/database/index.js';
 import { migrate } from './core/database/migrate.js';
 import { sendError } from './core/errors.js';
 import { addHeaders } from './core/http/headers.js';
+import { addLimits, BODY_BYTES, REQUEST_MS, UPLOAD } from './core/http/limits.js';
+import { loggingOptions, logRequests } from './core/http/logging.js';
 import { serveWebApp } from './core/http/webApp.js';
 import { createLedger } from './core/ledger/index.js';
 import { createLive } from './core/live.js';
@@ -40,7 +43,7 @@ async function addCore(app, settings) {
     live.stop();
     return database.close();
   });
-  await migrate(database);
+  await migrate(database, app.log);
   await live.start();
 
   const parts = {
@@ -60,7 +63,13 @@ async function addCore(app, settings) {
 
 /** The server, migrated and ready to listen. `extend(app)` runs before the routes are added; only tests give one. */
 export async function buildApp(settings, extend) {
-  const app = Fastify({ logger: { level: settings.logLevel } });
+  const app = Fastify({
+    ...loggingOptions(settings),
+    bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: sendError,
+  });
   await addCore(app, settings);
 
   useZodShapes(app);
@@ -68,9 +77,18 @@ export async function buildApp(settings, extend) {
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   app.addHook('onRoute', requirePermission);
   addHeaders(app, settings);
+  logRequests(app);
   await app.register(cookie);
-  await app.register(multipart);
+  await app.register(multipart, { limits: UPLOAD });
   await app.register(websocket, { options: { maxPayload: 4096 } });
+  // Small replies cost more to compress than to send.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 16_384,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await addLimits(app, settings);
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });
   await extend?.(app);
   await serveWebApp(app);

@@ -1,6 +1,4 @@
 #!/usr/bin/env node
-import { readSettings } from '../backend/core/settings.js';
-import { serve } from '../backend/server.js';
+import { runCommandLine } from '../backend/cli/index.js';
 
-const app = await serve(readSettings());
-console.log(`Transload Yard is at ${app.settings.publicUrl}/app/`);
+await runCommandLine(process.argv.slice(2));

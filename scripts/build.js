@@ -1,4 +1,5 @@
-import { prepareToServe } from './lib/prepare.js';
+import { buildWebApp, prepareToServe } from './lib/prepare.js';
 import { main } from './lib/run.js';
 
-await main(prepareToServe);
+// npm runs "prepare" before it packs, and at the end of its own install, which must not start another.
+await main(process.env.npm_lifecycle_event === 'prepare' ? buildWebApp : prepareToServe);

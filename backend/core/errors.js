@@ -1,5 +1,5 @@
 import { invalid, notFound, RuleError } from '../../domain/errors.js';
-import { violationOf } from './database/index.js';
+import { isOutOfSpace, violationOf } from './database/index.js';
 
 // Every other code of a RuleError is a conflict, 409.
 const STATUSES = {
@@ -20,6 +20,10 @@ const VIOLATIONS = {
 /** The refusal that an error stands for, or null when the fault is ours. */
 function refusalOf(error, request) {
   if (error instanceof RuleError) return error;
+  if (isOutOfSpace(error)) {
+    request.log.error({ err: error }, 'the disk is full');
+    return new RuleError('unavailable', 'The server’s disk is full, so nothing was saved');
+  }
   const violation = violationOf(error);
   if (violation === 'reference' && request.method === 'DELETE') {
     return invalid('Other records depend on this one, so it cannot be deleted. Deactivate it instead');

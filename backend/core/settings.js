@@ -3,9 +3,14 @@ import { z } from 'zod';
 
 const address = z.url({ protocol: /^https?$/ }).transform((value) => value.replace(/\/+$/, ''));
 
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const areAddresses = (list) => list.split(',').every((entry) => addressOrRange.safeParse(entry.trim()).success);
+
 const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  TRUST_PROXY: z.string().refine(areAddresses, 'Give IP addresses or ranges, with commas between').optional(),
+  MAX_CONNECTIONS: z.coerce.number().int().min(1).default(5000),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   PUBLIC_URL: address.optional(),
@@ -33,6 +38,8 @@ export function readSettings(env = process.env) {
   return {
     host: values.HOST,
     port: values.PORT,
+    trustProxy: values.TRUST_PROXY ?? false,
+    maxConnections: values.MAX_CONNECTIONS,
     dataDir,
     databaseFile: path.join(dataDir, 'yard.sqlite'),
     databaseUrl: values.DATABASE_URL,

@@ -52,7 +52,8 @@ export async function rotateSession(db, presented) {
     .set({ generation: presented.generation + 1, expiresAt: expiry() })
     .where('id', '=', presented.id)
     // The live token's parent gets the live token again, as the first reply may have been lost.
-    .where('generation', 'in', [presented.generation, presented.generation + 1])
+    // A token ahead of the stored one is true too: the database has been restored from before it was issued.
+    .where('generation', '<=', presented.generation + 1)
     .where('expiresAt', '>', new Date().toISOString())
     .returningAll()
     .executeTakeFirst();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { LISTENER_NAME, postgresUpkeep } from './postgresUpkeep.js';
 
 const CHANNEL = 'yard_changes';
 const POOL_SIZE = 20;
@@ -33,7 +34,13 @@ function preparingPool(pool) {
 }
 
 export function openPostgres(connectionString, log) {
-  const options = { connectionString, types, connectionTimeoutMillis: 10_000 };
+  const options = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const pool = new pg.Pool({ ...options, max: POOL_SIZE });
   const report = (error) => log.warn({ err: error }, 'database connection lost');
   pool.on('error', report);
@@ -60,7 +67,7 @@ export function openPostgres(connectionString, log) {
 
   /** `onChange(companyId)` hears of other processes' writes; `onChange(null)` means that any may have been missed. */
   async function listen(onChange) {
-    const client = new pg.Client(options);
+    const client = new pg.Client({ ...options, application_name: LISTENER_NAME });
     listener = client;
     client.on('error', report);
     client.on('notification', ({ payload }) => {
@@ -77,6 +84,7 @@ export function openPostgres(connectionString, log) {
   }
 
   return {
+    ...postgresUpkeep,
     kind: 'postgres',
     db,
     // Text then sorts as it does in SQLite, whatever the server's locale.

@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { sqliteUpkeep } from './sqliteUpkeep.js';
 
 const DECODERS = { boolean: (value) => value === 1, json: JSON.parse };
 
@@ -139,23 +140,18 @@ class SqliteDriver {
   }
 }
 
-class TransactionalAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
 export function openSqlite(file) {
   const driver = new SqliteDriver(file);
   const db = new Kysely({
     dialect: {
       createDriver: () => driver,
-      createAdapter: () => new TransactionalAdapter(),
+      createAdapter: () => new SqliteAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (owner) => new SqliteIntrospector(owner),
     },
   });
   return {
+    ...sqliteUpkeep(driver.writer.database),
     kind: 'sqlite',
     db,
     textType: 'text',
