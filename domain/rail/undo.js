@@ -23,7 +23,10 @@ function refuseClashes(records, car) {
     const rival = onSpot.find((other) => other.id !== car.id);
     if (rival) throw spotTaken(spotId, rival);
   }
-  if (car.inPlay && records.by('railcars', 'carNumber', car.carNumber).length > 1) {
+  // A later visit counts even when it is over: the two would overlap, and both be billed.
+  const cameBack = (visit) =>
+    visit.id !== car.id && (visit.inPlay || (car.arrivedAt && visit.departedAt > car.arrivedAt));
+  if (car.inPlay && records.everBy('railcars', 'carNumber', car.carNumber).some(cameBack)) {
     throw invalid(`${car.carNumber} has come back since, so this cannot be undone`);
   }
 }

@@ -94,7 +94,7 @@ function CarForm({ navigation, car, shipmentId }) {
         <SearchPickerField
           name="shipmentId"
           label="Shipment"
-          hint="Gives the customer and commodity where you leave them blank."
+          hint="The car takes its customer and commodity, unless you choose others."
           options={shipments}
           clearable
           optional
