@@ -1,3 +1,4 @@
+import { updateCars } from '../../domain/actions/carBatches.js';
 import { arrangeCars, placeCar, undoAction } from '../../domain/actions/placement.js';
 import * as actions from '../../domain/actions/railcars.js';
 import { carView } from '../../domain/rail/views.js';
@@ -14,6 +15,8 @@ const filters = {
   commodityId: optional(id),
   shipmentId: optional(id),
   q: optional(text(40)),
+  sort: optional(choice(['createdAt', 'carNumber', 'arrivedAt', 'departedAt'])),
+  direction: optional(choice(['asc', 'desc'])),
 };
 
 export default function railcarRoutes(api) {
@@ -30,7 +33,8 @@ export default function railcarRoutes(api) {
   for (const action of [addCar, updateCar, placeCar, arriveCar, releaseCar, departCar, removeCar, correctCar]) {
     api.action(action, { reply: carResult });
   }
-  for (const action of [arrangeCars, actions.arriveCars, actions.releaseCars, actions.departCars, undoAction]) {
+  const { arriveCars, releaseCars, departCars } = actions;
+  for (const action of [arrangeCars, arriveCars, releaseCars, departCars, updateCars, undoAction]) {
     api.action(action, { reply: carsResult });
   }
 }

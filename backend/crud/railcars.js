@@ -15,11 +15,13 @@ function searched(query, text) {
   return query.where((row) => row.or(patterns.map((pattern) => row('carNumber', 'like', pattern))));
 }
 
-/** Newest visit first. */
-export async function listCars(tx, { q, cursor, limit, ...filters }) {
+/** Newest visit first, unless sorted otherwise. Sorting by a time leaves out the cars that lack it. */
+export async function listCars(tx, { q, sort, direction, cursor, limit, ...filters }) {
   let query = matching(rowsOf(tx.db, tx.companyId, 'railcars').where('voided', '=', false), filters);
   if (filters.status && filters.status !== 'departed') query = query.where(IN_PLAY);
   if (q) query = searched(query, q);
-  const page = await pageOf(query, { orderBy: ['createdAt', 'id'], descending: true }, { cursor, limit });
+  if (sort) query = query.where(sort, 'is not', null);
+  const order = { orderBy: [sort ?? 'createdAt', 'id'], descending: direction !== 'asc' };
+  const page = await pageOf(query, order, { cursor, limit });
   return { ...page, items: page.items.map((car) => carView(tx.records, car, tx.now)) };
 }

@@ -1,5 +1,6 @@
 import * as blueFlags from './blueFlags.js';
 import * as checks from './checks.js';
+import * as carBatches from './carBatches.js';
 import * as company from './company.js';
 import * as contracts from './contracts.js';
 import * as customers from './customers.js';
@@ -11,6 +12,7 @@ import * as locations from './locations.js';
 import * as shipments from './shipments.js';
 import * as stock from './stock.js';
 import * as tasks from './tasks.js';
+import * as switchLists from './switchLists.js';
 import * as tracks from './tracks.js';
 import * as yards from './yards.js';
 
@@ -18,6 +20,7 @@ const SUBJECTS = [
   // One line a subject.
   blueFlags,
   checks,
+  carBatches,
   company,
   contracts,
   customers,
@@ -29,6 +32,7 @@ const SUBJECTS = [
   shipments,
   stock,
   tasks,
+  switchLists,
   tracks,
   yards,
 ];

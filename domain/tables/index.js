@@ -4,6 +4,7 @@ import { invoices } from './invoices.js';
 import { commodities, companies, contracts, customers, users } from './office.js';
 import { railcarEvents, railcars } from './railcars.js';
 import { containers, shipmentLines, shipments } from './shipments.js';
+import { switchLists } from './switchLists.js';
 import { blueFlags, spots, tracks, yards } from './yard.js';
 
 // Rows are saved in this order, so a table comes after every table that it refers to.
@@ -24,6 +25,7 @@ export const TABLES = {
   tasks,
   inspections,
   photos,
+  switchLists,
   areas,
   locations,
   containers,

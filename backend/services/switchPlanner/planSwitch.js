@@ -1,6 +1,4 @@
 import { localDate } from '../../../domain/calendar.js';
-import { Draft } from '../../../domain/records/Draft.js';
-import { RecordSet } from '../../../domain/records/RecordSet.js';
 import { nextServiceDate } from '../../../domain/rail/serviceDays.js';
 import { flagsToClear, switchLines } from '../../../domain/switching/lines.js';
 import { createWorkerPool } from '../workerPool.js';
@@ -9,31 +7,11 @@ import { boardsOf, explainer } from './reasons.js';
 
 const solveOnThread = createWorkerPool(new URL('./worker.js', import.meta.url), { timeoutMs: 15_000 });
 
-const TABLES_READ = [
-  'companies',
-  'users',
-  'commodities',
-  'contracts',
-  'yards',
-  'tracks',
-  'spots',
-  'blueFlags',
-  'railcars',
-];
-
-/** The yard may change while the solver runs, and a plan must describe one moment. */
-function snapshotOf(records) {
-  const set = new RecordSet();
-  for (const table of TABLES_READ) for (const row of records.all(table)) set.set(table, row.id, row);
-  return new Draft(set, records.company.id);
-}
-
 const brief = (car) =>
   car && { id: car.id, carNumber: car.carNumber, carType: car.carType, status: car.status, unNumber: car.unNumber };
 
-/** Proposes the railroad's next visit. It saves nothing. See "The switch planner" in docs/rail-desk.md. */
-export async function planSwitch(liveRecords, { yardId, pins = [] }, now, solve = solveOnThread) {
-  const records = snapshotOf(liveRecords);
+/** Proposes the railroad's next visit. `records` must not change meanwhile. See "The switch planner" in docs/rail-desk.md. */
+export async function planSwitch(records, { yardId, pins = [] }, now, solve = solveOnThread) {
   const yard = records.need('yards', yardId);
   const { problem, visitOf } = describeProblem(records, yardId, pins, now);
   const { seats, optimal } = await solve(problem);

@@ -1,0 +1,43 @@
+import { daysBetween, startOfDate } from '../../domain/calendar.js';
+import { invalid } from '../../domain/errors.js';
+import { date } from '../../domain/shapes.js';
+import { sendDownload } from '../core/http/download.js';
+import { carEvents, spotEventsSince, visitsSince } from '../crud/railReports.js';
+import { carRecordPdf } from '../services/railDocuments/carRecordPdf.js';
+import { yardFigures } from '../services/yardFigures.js';
+import { snapshotOf } from '../services/yardSnapshot.js';
+
+const MOST_DAYS = 731;
+
+async function figures(tx, { id: yardId, from, to }) {
+  if (to < from) throw invalid('The period ends before it starts', 'to');
+  if (daysBetween(from, to) > MOST_DAYS) throw invalid('Choose two years at most', 'from');
+  await tx.run((records) => records.need('yards', yardId));
+  const since = startOfDate(from, tx.records.company.timezone);
+  const history = {
+    visits: await visitsSince(tx, yardId, since),
+    spotEvents: await spotEventsSince(tx, yardId, since),
+  };
+  return tx.run((records) => yardFigures(records, { yardId, from, to }, history, tx.now));
+}
+
+export default function railReportRoutes(api, app) {
+  api.view(
+    '/yards/:id/figures',
+    { summary: 'Occupancy, cars in and out, dwell and demurrage of a period', query: { from: date, to: date } },
+    figures,
+  );
+
+  api.read(
+    '/railcars/:id/record',
+    { summary: 'A one-page PDF record of a visit, for a dispute' },
+    async ({ db, companyId, reply }, input) => {
+      const { records, car } = await app.ledger.read(companyId, (tx) =>
+        tx.run((live) => ({ car: live.need('railcars', input.id), records: snapshotOf(live) })),
+      );
+      const visit = { car, events: await carEvents(db, companyId, car.id), photos: [], photoCount: 0 };
+      const content = await carRecordPdf(records, visit, new Date().toISOString());
+      return sendDownload(reply, { name: `${car.carNumber} record.pdf`, type: 'application/pdf', content });
+    },
+  );
+}
