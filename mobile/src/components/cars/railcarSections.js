@@ -1,2 +1,4 @@
+import { DisputeRecord } from '../desk/DisputeRecord';
+
 /** More cards for Railcar detail, below its details. Each gets `{car}`, and returns null when it has nothing to say. */
-export const RAILCAR_SECTIONS = [];
+export const RAILCAR_SECTIONS = [DisputeRecord];

@@ -1,1 +1,57 @@
-export default [];
+export default [
+  {
+    name: 'Railcars',
+    path: 'railcars',
+    title: 'Railcars',
+    load: () => import('../../screens/RailcarsScreen'),
+    menu: { group: 'yard', icon: 'train', order: 20, tab: ['admin', 'clerk', 'viewer'] },
+  },
+  {
+    name: 'ImportCars',
+    path: 'import',
+    title: 'Import cars',
+    permission: 'railDesk.manage',
+    load: () => import('../../screens/ImportCarsScreen'),
+  },
+  {
+    name: 'SwitchLists',
+    path: 'switch-lists',
+    title: 'Switch lists',
+    load: () => import('../../screens/SwitchListsScreen'),
+    menu: { group: 'yard', icon: 'git-branch', order: 30 },
+  },
+  {
+    name: 'SwitchPlan',
+    path: 'switch-plan',
+    title: 'Plan the switch',
+    permission: 'railDesk.manage',
+    load: () => import('../../screens/SwitchPlanScreen'),
+  },
+  {
+    name: 'SwitchList',
+    path: 'switch-lists/:id',
+    title: 'Switch list',
+    load: () => import('../../screens/SwitchListScreen'),
+  },
+  {
+    name: 'TickOff',
+    path: 'switch-lists/:id/tick-off',
+    title: 'Tick off',
+    permission: 'cars.work',
+    load: () => import('../../screens/TickOffScreen'),
+  },
+  {
+    name: 'Demurrage',
+    path: 'demurrage',
+    title: 'Demurrage',
+    load: () => import('../../screens/DemurrageScreen'),
+    menu: { group: 'office', icon: 'timer', order: 5 },
+  },
+  {
+    name: 'Charts',
+    path: 'charts',
+    title: 'Charts',
+    load: () => import('../../screens/ChartsScreen'),
+    menu: { group: 'office', icon: 'bar-chart', order: 60 },
+  },
+];
