@@ -1,9 +1,11 @@
+import fs from 'node:fs/promises';
 import { daysBetween, startOfDate } from '../../domain/calendar.js';
 import { invalid } from '../../domain/errors.js';
 import { date } from '../../domain/shapes.js';
 import { sendDownload } from '../core/http/download.js';
-import { carEvents, spotEventsSince, visitsSince } from '../crud/railReports.js';
-import { carRecordPdf } from '../services/railDocuments/carRecordPdf.js';
+import { carEvents, carPhotos, spotEventsSince, visitsSince } from '../crud/railReports.js';
+import { photoPath } from '../services/photoFiles.js';
+import { carRecordPdf, PHOTOS_SHOWN } from '../services/railDocuments/carRecordPdf.js';
 import { yardFigures } from '../services/yardFigures.js';
 import { snapshotOf } from '../services/yardSnapshot.js';
 
@@ -35,7 +37,13 @@ export default function railReportRoutes(api, app) {
       const { records, car } = await app.ledger.read(companyId, (tx) =>
         tx.run((live) => ({ car: live.need('railcars', input.id), records: snapshotOf(live) })),
       );
-      const visit = { car, events: await carEvents(db, companyId, car.id), photos: [], photoCount: 0 };
+      const taken = await carPhotos(db, companyId, car.id);
+      const load = async ({ file, takenAt }) => ({
+        takenAt,
+        jpeg: await fs.readFile(photoPath(app.settings.dataDir, companyId, file, { thumbnail: true })),
+      });
+      const photos = await Promise.all(taken.slice(-PHOTOS_SHOWN).map(load));
+      const visit = { car, events: await carEvents(db, companyId, car.id), photos, photoCount: taken.length };
       const content = await carRecordPdf(records, visit, new Date().toISOString());
       return sendDownload(reply, { name: `${car.carNumber} record.pdf`, type: 'application/pdf', content });
     },

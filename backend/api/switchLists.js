@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import * as actions from '../../domain/actions/switchLists.js';
+import { invalid } from '../../domain/errors.js';
 import { choice, id, list, optional } from '../../domain/shapes.js';
 import { LIST_STATUSES } from '../../domain/switching/lines.js';
 import { listWording } from '../../domain/switching/listText.js';
 import { sendDownload } from '../core/http/download.js';
+import { switchListMail } from '../services/railDocuments/switchListMail.js';
 import { switchListPdf } from '../services/railDocuments/switchListPdf.js';
 import { planSwitch } from '../services/switchPlanner/planSwitch.js';
 import { snapshotOf } from '../services/yardSnapshot.js';
@@ -34,7 +36,18 @@ export default function switchListRoutes(api, app) {
   api.action(actions.replaceSwitchList);
   api.action(actions.deleteSwitchList);
   api.action(actions.workSwitchList);
-  api.action(actions.sendSwitchList);
+
+  app.outbox.define('switch list', switchListMail(app.ledger));
+  api.action(actions.sendSwitchList, {
+    async work(tx, input) {
+      const sent = await tx.perform(actions.sendSwitchList, input);
+      if (!input.to) return sent;
+      if (!app.outbox.enabled) throw invalid('This server has no mail service set up. Share the PDF instead');
+      const details = { companyId: tx.companyId, listId: sent.id, mailId: sent.mail.id, to: input.to };
+      await app.outbox.queue(tx, { ...details, replyTo: tx.user.email }, 'switch list');
+      return sent;
+    },
+  });
 
   api.read('/switch-lists/:id/pdf', { summary: 'A switch list as PDF' }, async ({ companyId, reply }, input) => {
     const wording = await readRecords(companyId, (records) =>

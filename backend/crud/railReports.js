@@ -3,6 +3,9 @@ import { rowsOf } from './records.js';
 export const carEvents = (db, companyId, railcarId) =>
   rowsOf(db, companyId, 'railcarEvents').where('railcarId', '=', railcarId).orderBy('number').execute();
 
+export const carPhotos = (db, companyId, railcarId) =>
+  rowsOf(db, companyId, 'photos').where('ownerId', '=', railcarId).orderBy('takenAt').execute();
+
 /** The cars that have been in a yard since an instant. */
 export async function visitsSince({ db, companyId, records }, yardId, since) {
   const departed = await rowsOf(db, companyId, 'railcars')

@@ -8,7 +8,7 @@ export async function up(schema) {
     blueFlags: 'list',
     createdAt: 'instant',
     sentAt: 'instant?',
-    sentTo: 'text?',
+    mail: 'object?',
     workedAt: 'instant?',
     workedBy: 'id?',
   });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { addDays } from '../../domain/calendar.js';
 import { assertRefusal, createCompany, hoursAgo } from './support/company.js';
 import { useServer } from './support/server.js';
@@ -105,12 +106,23 @@ test('a plan becomes a list, is frozen when sent, and its ticks update the board
   assert.deepEqual(pinned.places, [...pins, { railcarId: other.id, spotId: track.spots[2].id }]);
 
   const path = `/switch-lists/${(await admin.post('/switch-lists', pinned)).id}`;
+  const unmailed = await admin.request('POST', `${path}/send`, { to: 'yardmaster@example.com' });
+  assert.match(assertRefusal(unmailed, 422, 'invalid').message, /no mail service/);
+  assert.equal((await admin.get(path)).status, 'draft');
   await admin.post(`${path}/send`);
   assertRefusal(await admin.request('PATCH', path, plan), 422, 'invalid');
   await (await company.addUser('crew')).post(`${path}/work`, { done: [buried.id, late.id] });
   assert.deepEqual(await company.numbersOn(track), [front.carNumber, late.carNumber, null]);
   assert.equal((await admin.get(`/railcars/${other.id}/events`)).items.at(-1).kind, 'missed');
   assert.equal((await admin.get('/switch-lists?status=worked')).items.length, 1);
+
+  const form = new FormData();
+  form.set('ownerType', 'railcar');
+  form.set('ownerId', late.id);
+  const image = sharp({ create: { width: 40, height: 30, channels: 3, background: 'gray' } });
+  form.set('file', new Blob([await image.png().toBuffer()]), 'door.png');
+  await admin.post('/photos', form);
+  assert.match((await admin.get(`/railcars/${late.id}/record`)).toString('latin1'), /\/Subtype \/Image/);
 
   const stranger = (await createCompany(server)).admin;
   for (const pdf of [`${path}/pdf`, `/railcars/${late.id}/record`, `/railcars/${buried.id}/record`]) {

@@ -78,7 +78,7 @@ export const sendSwitchList = defineAction({
       status: 'sent',
       blueFlags: flagsOfList(records, switchList),
       sentAt: switchList.sentAt ?? act.now,
-      sentTo: input.to ?? switchList.sentTo,
+      mail: input.to ? { id: act.newId('mail'), to: input.to, state: 'sending', error: null } : switchList.mail,
     });
   },
 });

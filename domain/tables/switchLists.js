@@ -13,7 +13,7 @@ export const switchLists = defineTable({
     blueFlags: 'list',
     createdAt: 'instant',
     sentAt: 'instant?',
-    sentTo: 'text?',
+    mail: 'object?',
     workedAt: 'instant?',
     workedBy: 'id?',
   },

@@ -102,7 +102,7 @@ export default function ChartsScreen() {
   return (
     <Screen subtitle={yard.name}>
       <Card>
-        <Chips label="Period" options={SPANS} value={days} onChange={(span) => setPeriod(lastDays(span))} />
+        <Chips scroll label="Period" options={SPANS} value={days} onChange={(span) => setPeriod(lastDays(span))} />
         <Columns always>
           <DateField label="From" value={from} onChange={setDate('from')} error={error?.fields?.from} />
           <DateField label="To" value={to} onChange={setDate('to')} error={error?.fields?.to} />

@@ -4,7 +4,7 @@ import { flagsToClear, LIST_STATUSES, sectionsOf } from '@domain/switching/lines
 import { listText, serviceDayName } from '@domain/switching/listText';
 import { SendListSheet } from '../components/desk/SendListSheet';
 import { FlagBanners, SwitchLine } from '../components/desk/SwitchLine';
-import { Button, Card, confirm, Facts, PendingBadge, Pill, Row, Screen } from '../components/kit';
+import { Banner, Button, Card, confirm, Facts, PendingBadge, Pill, Row, Screen } from '../components/kit';
 import { isPending, perform, useCan, useRecord, useRecords } from '../hooks/data';
 import { shareText } from '../services/deviceFiles';
 import { printText } from '../services/printText';
@@ -15,6 +15,13 @@ const OUTCOMES = {
   done: { label: 'Done', tone: 'green', icon: 'checkmark' },
   missed: { label: 'Missed', tone: 'red' },
 };
+
+const mailNotice = ({ state, to, error }) =>
+  ({
+    sending: { tone: 'grey', icon: 'mail-outline', title: `Being e-mailed to ${to}` },
+    sent: { tone: 'green', icon: 'checkmark-circle', title: `E-mailed to ${to}` },
+    failed: { tone: 'red', title: `The e-mail to ${to} was not sent`, message: error },
+  })[state];
 
 function DraftButtons({ list, navigation }) {
   async function markSent() {
@@ -63,7 +70,7 @@ export default function SwitchListScreen({ navigation, route }) {
     <Button
       key="send"
       variant={isDraft ? 'primary' : 'secondary'}
-      title={list.sentTo ? 'E-mail again' : 'E-mail to the railroad'}
+      title={list.mail ? 'E-mail again' : 'E-mail to the railroad'}
       icon="mail-outline"
       onPress={() => setSending(true)}
     />
@@ -121,6 +128,7 @@ export default function SwitchListScreen({ navigation, route }) {
           {mayManage && isDraft ? <DraftButtons list={list} navigation={navigation} /> : null}
         </Row>
       </Card>
+      {list.mail ? <Banner {...mailNotice(list.mail)} /> : null}
       {isOpen ? <FlagBanners flags={flagsToClear(records, list.yardId)} /> : null}
       {sectionsOf(list.lines).map(({ title, lines }) => (
         <Card key={title} title={title} flush>

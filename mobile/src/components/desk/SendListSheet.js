@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { sendSwitchList } from '@domain/actions/switchLists';
 import { email } from '@domain/shapes';
-import { perform } from '../../hooks/data';
+import { performAndWait } from '../../hooks/data';
 import { EmailField, FormSheet, Text, useShapeForm } from '../kit';
 
 const shape = z.object({ to: email });
@@ -9,9 +9,9 @@ const shape = z.object({ to: email });
 export function SendListSheet({ list, yard, onClose }) {
   const form = useShapeForm({
     shape,
-    defaultValues: { to: list.sentTo ?? yard.railroadEmail ?? '' },
+    defaultValues: { to: list.mail?.to ?? yard.railroadEmail ?? '' },
     async onSubmit({ to }) {
-      await perform(sendSwitchList, { id: list.id, to });
+      await performAndWait(sendSwitchList, { id: list.id, to });
       onClose();
     },
   });
