@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../components/kit';
 import { colors } from '../constants/theme';
 import { setCrashReportUser } from '../services/crashReports';
-import { RouteScreen } from './RouteScreen';
+import { RouteScreen, preloadScreens } from './RouteScreen';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 import { TABS, linkingFor, routeNamed, routesFor, screenAt, stateShowing } from './links';
-import { tabsFor } from './menu';
+import { mayOpen, tabsFor } from './menu';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -43,27 +43,31 @@ function currentMenuName() {
   return names.findLast((name) => routeNamed(name)?.menu);
 }
 
-function SessionNavigator({ status, user, awaited }) {
+function SessionNavigator({ status, user, awaited, lastStatus }) {
   const role = user?.role;
   const wide = useIsWide();
   const [currentName, setCurrentName] = useState();
+  // After signing in or out, the address still names the screen that was left.
   const [initialState] = useState(() =>
-    status === 'ready' && awaited.current ? stateShowing(awaited.current, { status, role }) : undefined,
+    lastStatus.current === status ? undefined : stateShowing(awaited.current, { status, role }),
   );
   useEffect(() => {
-    if (status === 'ready') awaited.current = null;
-  }, [status, awaited]);
+    lastStatus.current = status;
+    if (status !== 'ready') return undefined;
+    awaited.current = null;
+    return preloadScreens(routesFor(status).filter((route) => mayOpen(route, role)));
+  }, [status, role, awaited, lastStatus]);
 
   const linking = useMemo(() => {
     const links = linkingFor({ status, role });
     function getStateFromPath(path) {
       // A link that needs a signed-in user is opened once there is one.
       const screen = screenAt(path);
-      if (status !== 'ready' && screen && !routeNamed(screen.name).access) awaited.current = screen;
+      if (status !== 'ready' && !initialState && screen && !routeNamed(screen.name).access) awaited.current = screen;
       return links.getStateFromPath(path);
     }
     return { ...links, getStateFromPath };
-  }, [status, role, awaited]);
+  }, [status, role, awaited, initialState]);
 
   // Tab screens are in the stack too, so that any screen can open any other by name alone.
   const navigator = useMemo(
@@ -100,8 +104,9 @@ function SessionNavigator({ status, user, awaited }) {
 /** Another user, role or stage of signing in starts a new history. */
 export function AppNavigator({ status, user }) {
   const awaited = useRef(null);
+  const lastStatus = useRef(status);
   useEffect(() => setCrashReportUser(user?.id), [user?.id]);
-  return <SessionNavigator key={`${status} ${user?.id} ${user?.role}`} {...{ status, user, awaited }} />;
+  return <SessionNavigator key={`${status} ${user?.id} ${user?.role}`} {...{ status, user, awaited, lastStatus }} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,8 @@ import { mayOpen } from './menu';
 
 // A clerk's day piles up screens; those far down the history are drawn again only on the way back.
 const SCREENS_KEPT = 5;
+const PRELOAD_AFTER_MS = 3000;
+const PRELOAD_GAP_MS = 100;
 const NOT_LOADED = 'This screen is not on this device yet. Connect to the server and try again.';
 const NOT_ALLOWED = {
   icon: 'lock-closed-outline',
@@ -15,8 +17,24 @@ const NOT_ALLOWED = {
 
 const loaded = new Map();
 
-export async function loadScreen(definition) {
+async function loadScreen(definition) {
   loaded.set(definition.name, (await definition.load()).default);
+}
+
+/** Loads screens one by one in the background, so that they open at once and without signal. Gives a way to stop. */
+export function preloadScreens(definitions) {
+  const waiting = definitions.filter(({ name }) => !loaded.has(name));
+  let timer = setTimeout(loadNext, PRELOAD_AFTER_MS);
+  async function loadNext() {
+    if (waiting.length === 0) return;
+    // One that fails is tried again when it is opened.
+    await loadScreen(waiting.shift()).catch(() => {});
+    timer = setTimeout(loadNext, PRELOAD_GAP_MS);
+  }
+  return () => {
+    waiting.length = 0;
+    clearTimeout(timer);
+  };
 }
 
 function LazyScreen({ definition, ...props }) {
