@@ -18,5 +18,6 @@ const app = await serve(settings);
 const demo = await seedDemo(app.listeningOrigin, { ...beside, onPart: (name) => console.log(`Demo yard: ${name}…`) });
 
 console.log(`\nThe demo yard is at ${settings.publicUrl}/app/ and starts afresh each time.\n`);
+console.log('Its QuickBooks is a stand-in on this computer: nothing is sent to Intuit.\n');
 for (const { user } of Object.values(demo.as)) console.log(`  ${ROLES[user.role].label.padEnd(14)}${user.email}`);
 console.log(`\n  Password      ${demo.password}\n`);

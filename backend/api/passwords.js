@@ -1,10 +1,12 @@
-import { changePasswordShape, resetPasswordShape } from '../../domain/accounts.js';
+import { changePasswordShape, forgotPasswordShape, resetPasswordShape } from '../../domain/accounts.js';
+import { invalid } from '../../domain/errors.js';
 import { attemptLimiter } from '../crud/attempts.js';
 import { accountById, changePassword, resetByToken } from '../crud/passwords.js';
+import { resetMail } from '../services/accountMail.js';
 import { guessLimits } from './auth.js';
 
 export default function passwordRoutes(api, app) {
-  const { db } = app;
+  const { db, outbox } = app;
   const limited = attemptLimiter(app);
 
   const changing = { permission: 'signedIn', summary: 'Change your password', body: changePasswordShape };
@@ -14,6 +16,15 @@ export default function passwordRoutes(api, app) {
     await limited(guessLimits(request, account.email ?? accountId), () =>
       changePassword(db, { account, sessionId }, request.body),
     );
+    return {};
+  });
+
+  outbox.define('password reset', resetMail(app));
+  const asking = { permission: 'anyone', summary: 'Ask for a password reset link', body: forgotPasswordShape };
+  api.route('POST', '/auth/forgot-password', asking, async ({ body, ip }) => {
+    if (!outbox.enabled) throw invalid('This server cannot send e-mail. Ask whoever runs it to reset your password');
+    await limited({ [`reset mail ${ip}`]: 20, [`reset mail ${body.email}`]: 3 });
+    await outbox.queueAlone(body, 'password reset');
     return {};
   });
 

@@ -28,11 +28,12 @@ export function attemptLimiter({ db, secrets, settings }) {
 
   /**
    * Runs `attempt` unless one of `limits` (name to the most failures) is used up. It is counted beforehand, so that
-   * guesses sent all at once are limited too, and taken off again when it succeeds.
+   * guesses sent all at once are limited too, and taken off again when it succeeds. Without `attempt` it stays counted.
    */
   return async function limited(limits, attempt) {
-    if (!settings.rateLimits) return attempt();
+    if (!settings.rateLimits) return attempt?.();
     for (const [name, max] of Object.entries(limits)) await count(name, max);
+    if (!attempt) return undefined;
     const result = await attempt();
     const ids = Object.keys(limits).map(idOf);
     await db

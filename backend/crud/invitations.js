@@ -3,7 +3,7 @@ import { invalid } from '../../domain/errors.js';
 import { randomToken } from '../core/secrets.js';
 import { accountByEmail, createAccount, hashPassword, hasPassword, userOf } from './accounts.js';
 
-const INVITATION_DAYS = 14;
+export const INVITATION_DAYS = 14;
 
 const usedUp = () => invalid('This invitation has been used or has expired. Ask your Admin for a new link', 'token');
 

@@ -19,6 +19,8 @@ export async function up(schema, db) {
     accountingId: 'text?',
     syncedAt: 'instant?',
     syncError: 'text?',
+    syncWarning: 'text?',
+    pushing: 'boolean',
   });
   await schema.companyIndex('invoices', ['number'], { unique: true });
   await schema.companyIndex('invoices', ['customerId']);

@@ -39,7 +39,7 @@ export function createOutbox({ settings, db, secrets, log }) {
     const outcome = { error: null };
     try {
       outcome.message = await kinds.get(row.kind).compose(detailsOf(row));
-      await transport.send(outcome.message);
+      if (outcome.message) await transport.send(outcome.message);
     } catch (error) {
       log.warn({ kind: row.kind, reason: error.message }, 'an e-mail was not sent');
       outcome.error = outcome.message ? reasonOf(error) : 'The e-mail could not be put together';
@@ -55,19 +55,25 @@ export function createOutbox({ settings, db, secrets, log }) {
     }
   }
 
+  /** Inside a write, and only when `enabled`. With no `kind`, `details` is the message: `{to, subject, text}`. */
+  async function queue(tx, details, kind = 'plain') {
+    // Sealed, since a message may hold a sign-in link.
+    const row = { id: randomUUID(), kind, sealed: secrets.seal(JSON.stringify(details)), queuedAt: tx.now };
+    await tx.db.insertInto('outbox').values(row).execute();
+    tx.afterCommit(() => track(deliver(row.id)));
+  }
+
   return {
     enabled: Boolean(transport),
 
-    /** `compose(details)` makes the message as it is sent, and `settle(details, {message, error})` hears how it went. */
+    /** `compose(details)` makes the message, or null, as it is sent, and `settle(details, {message, error})` hears how it went. */
     define: (kind, handlers) => kinds.set(kind, handlers),
 
-    /** Inside a write, and only when `enabled`. With no `kind`, `details` is the message: `{to, subject, text}`. */
-    async queue(tx, details, kind = 'plain') {
-      // Sealed, since a message may hold a sign-in link.
-      const row = { id: randomUUID(), kind, sealed: secrets.seal(JSON.stringify(details)), queuedAt: tx.now };
-      await tx.db.insertInto('outbox').values(row).execute();
-      tx.afterCommit(() => track(deliver(row.id)));
-    },
+    queue,
+
+    /** For mail that belongs to no company's write. */
+    queueAlone: (details, kind) =>
+      queue({ db, now: toInstant(Date.now()), afterCommit: (run) => run() }, details, kind),
 
     start() {
       if (!transport) return;

@@ -1,3 +1,4 @@
+import * as accounting from './accounting.js';
 import * as blueFlags from './blueFlags.js';
 import * as checks from './checks.js';
 import * as carBatches from './carBatches.js';
@@ -18,6 +19,7 @@ import * as yards from './yards.js';
 
 const SUBJECTS = [
   // One line a subject.
+  accounting,
   blueFlags,
   checks,
   carBatches,

@@ -25,5 +25,8 @@ export const invoices = defineTable({
     accountingId: 'text?',
     syncedAt: 'instant?',
     syncError: 'text?',
+    syncWarning: 'text?',
+    // A push was asked for, and its outcome is not known yet.
+    pushing: 'boolean',
   },
 });

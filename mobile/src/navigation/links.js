@@ -1,3 +1,4 @@
+import { PHONE_RETURN_URL } from '@domain/connections';
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { tabsFor } from './menu';
 import { ROUTES } from './routes';
@@ -46,6 +47,8 @@ export function stateShowing(screen, { status, role }) {
 
 export const linkingFor = (session) => ({
   prefixes: ['transloadyard://'],
+  // Android also delivers a provider's answer as a link, which would close the screen that is waiting for it.
+  filter: (url) => !url.startsWith(PHONE_RETURN_URL),
   getStateFromPath: (path) => stateShowing(screenAt(path), session),
   getPathFromState(state) {
     const screen = shownScreen(state);

@@ -65,6 +65,7 @@ export async function beginSession(session) {
 
 export const signIn = async (input) => beginSession(await postOpen('/auth/sign-in', input));
 export const signUp = async (input) => beginSession(await postOpen('/auth/sign-up', input));
+export const signInWithCompanyLogin = async (answer) => beginSession(await postOpen('/auth/sso', answer));
 export const acceptInvite = async (input) => beginSession(await postOpen('/auth/accept-invite', input));
 
 export async function createCompany(data) {

@@ -5,7 +5,7 @@ import { performAndWait } from '../../hooks/data';
 import { Banner, Button, Card, EmailField, FormSheet, Sheet, Text, useShapeForm } from '../kit';
 import { RoleField } from './RoleField';
 
-function InvitationLink({ email, inviteUrl, onClose }) {
+function InvitationLink({ email, inviteUrl, isMailed, onClose }) {
   const footer = (
     <>
       {inviteUrl ? <Button icon="share-outline" title="Share link" onPress={() => shareText(inviteUrl)} /> : null}
@@ -21,7 +21,10 @@ function InvitationLink({ email, inviteUrl, onClose }) {
     >
       {inviteUrl ? (
         <>
-          <Text>Send them this link. It works once, and whoever opens it joins your company.</Text>
+          <Text>
+            {isMailed ? 'This link is being e-mailed to them.' : 'Send them this link.'} It works once, and whoever
+            opens it joins your company.
+          </Text>
           <Card>
             <Text selectable variant="label" testID="invite-link">
               {inviteUrl}
@@ -45,7 +48,7 @@ export function InviteSheet({ user, onClose }) {
     defaultValues: { email: user?.email ?? '', role: user?.role ?? 'crew' },
     async onSubmit(input) {
       const reply = await performAndWait(inviteUser, input);
-      setInvitation({ email: input.email, inviteUrl: reply?.inviteUrl });
+      setInvitation({ email: input.email, inviteUrl: reply?.inviteUrl, isMailed: reply?.isMailed });
     },
   });
   if (invitation) return <InvitationLink {...invitation} onClose={onClose} />;
