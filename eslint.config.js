@@ -51,6 +51,7 @@ export default [
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
       globals: {
+        FileReader: 'readonly',
         __DEV__: 'readonly',
         cancelAnimationFrame: 'readonly',
         process: 'readonly',

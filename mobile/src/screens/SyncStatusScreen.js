@@ -1,6 +1,7 @@
 import { Banner, Button, confirm, EmptyState, ListCard, Screen, Section, Stack } from '../components/kit';
 import { useSyncStore } from '../context/syncStore';
 import { useNow, useRecords, useSyncState } from '../hooks/data';
+import { discardPhoto, retryPhoto, useUploads } from '../services/photos/uploads';
 import { formatAgo, formatDateTime } from '../utils/format';
 
 const madeAt = (entry) => ({ icon: 'time-outline', text: formatDateTime(entry.input.at ?? entry.createdAt) });
@@ -32,10 +33,37 @@ function RefusedAction({ entry, engine }) {
   );
 }
 
+function WaitingPhoto({ photo }) {
+  async function discard() {
+    const question = { title: 'Discard this photo?', message: 'The server does not have it.', confirmLabel: 'Discard' };
+    if (await confirm({ ...question, danger: true })) await discardPhoto(photo.id);
+  }
+
+  const buttons = (
+    <>
+      <Button title="Retry" variant="secondary" small onPress={() => retryPhoto(photo)} />
+      <Button title="Discard" variant="dangerOutline" small onPress={discard} />
+    </>
+  );
+  return (
+    <ListCard
+      title={`Photo for the ${photo.input.ownerType}`}
+      pending={!photo.error}
+      pills={[photo.error && { label: 'Failed', tone: 'red' }]}
+      rows={[
+        photo.error && { icon: 'alert-circle-outline', text: photo.error, tone: 'red' },
+        { icon: 'time-outline', text: formatDateTime(photo.input.takenAt) },
+      ]}
+      footer={photo.error && buttons}
+    />
+  );
+}
+
 export default function SyncStatusScreen() {
   const engine = useSyncStore((state) => state.engine);
   const { online, syncedAt } = useSyncState();
   const now = useNow();
+  const photos = useUploads((state) => state.photos);
   const { unsent, refused } = useRecords(
     () => ({ unsent: engine.unsent, refused: engine.queue.filter((entry) => entry.error) }),
     [],
@@ -70,7 +98,10 @@ export default function SyncStatusScreen() {
           </Stack>
         </Section>
       )}
-      {unsent.length + refused.length === 0 && (
+      {photos.map((photo) => (
+        <WaitingPhoto key={photo.id} photo={photo} />
+      ))}
+      {unsent.length + refused.length + photos.length === 0 && (
         <EmptyState
           icon="checkmark-done-outline"
           title="Everything is sent"

@@ -4,8 +4,10 @@ import { SERVER_URL } from '../constants/server';
 import { useSession } from '../context/sessionStore';
 import { serverNow, useSyncStore } from '../context/syncStore';
 import { setCompanyFormat } from '../utils/format';
+import { currentPlace } from './deviceLocation';
 import { send, setOnline, signInState } from './http';
 import { watchNetwork } from './network';
+import { followServerCars, openUploads, uploadPhotos } from './photos/uploads';
 import { queryClient } from './queries';
 import { exclusively, storage } from './storage';
 import { connectLive } from './sync/liveConnection';
@@ -45,6 +47,8 @@ function onEvent(engine, kind, { entry, reply, error } = {}) {
   if (kind === 'shown') show(engine);
   if (kind === 'heard') useSyncStore.setState({ syncedAt: engine.syncedAt, online: true });
   if (kind === 'received' || kind === 'done') refetchSoon();
+  if (kind === 'done') followServerCars(entry, reply);
+  if (kind !== 'shown') uploadPhotos();
   if (entry && awaited.has(entry.key)) awaited.set(entry.key, { reply, error });
   else if (kind === 'refused') toast.error(error, { detail: entry.label });
 }
@@ -52,6 +56,7 @@ function onEvent(engine, kind, { entry, reply, error } = {}) {
 export function closeWorkspace() {
   stopWatching?.();
   stopWatching = null;
+  openUploads(null);
   useSyncStore.getState().engine?.close();
   queryClient.clear();
 }
@@ -68,7 +73,7 @@ export async function openWorkspace(user) {
     onEvent: (...event) => onEvent(engine, ...event),
   });
   useSyncStore.setState({ engine });
-  const opened = engine.open();
+  const opened = Promise.all([engine.open(), openUploads(user.id)]);
   const catchUp = () => engine.sync({ catchUp: true });
   const live = connectLive({
     serverUrl: SERVER_URL,
@@ -87,14 +92,17 @@ export async function openWorkspace(user) {
   if (!engine.records.company) await synced;
 }
 
+/** Only actions that happen at a time also happen at a place. */
+const located = (action, input) => (action.shape.shape?.at ? { ...currentPlace(), ...input } : input);
+
 export async function perform(action, input) {
-  return (await useSyncStore.getState().engine.perform(action, input)).result;
+  return (await useSyncStore.getState().engine.perform(action, located(action, input))).result;
 }
 
 /** The server's reply, or null when the action stays queued. A refusal is thrown to the caller, who shows it. */
 export async function performAndWait(action, input) {
   const { engine } = useSyncStore.getState();
-  const { key } = await engine.perform(action, input);
+  const { key } = await engine.perform(action, located(action, input));
   awaited.set(key, {});
   await engine.sync();
   const { reply = null, error } = awaited.get(key);

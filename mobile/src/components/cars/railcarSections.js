@@ -1,4 +1,5 @@
+import { CarPhotos, Inspections } from '../crew/Inspections';
 import { DisputeRecord } from '../desk/DisputeRecord';
 
 /** More cards for Railcar detail, below its details. Each gets `{car}`, and returns null when it has nothing to say. */
-export const RAILCAR_SECTIONS = [DisputeRecord];
+export const RAILCAR_SECTIONS = [Inspections, CarPhotos, DisputeRecord];

@@ -1,0 +1,76 @@
+import sharp from 'sharp';
+import { expect, expectAccessible, goOffline, goOnline, test, waitUntilInstalled } from './support/index.js';
+
+async function photoFile(background) {
+  const buffer = await sharp({ create: { width: 3200, height: 2400, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+  return { name: `${background}.jpg`, mimeType: 'image/jpeg', buffer };
+}
+
+test('a task completed with 3 photos and no signal is pending, outlives a reload, and then arrives', async ({
+  company,
+  openApp,
+}) => {
+  const crew = await company.addUser('crew');
+  const task = await company.admin.post('/tasks', { title: 'Sweep the dock', type: 'other', assigneeId: crew.user.id });
+  const page = await openApp(crew);
+  await page.getByText('Sweep the dock').click();
+  await expect(page.getByText('No photos yet.')).toBeVisible();
+  await expectAccessible(page);
+  await waitUntilInstalled(page);
+  await goOffline(page);
+
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photos' }).click();
+  await (await chooser).setFiles(await Promise.all(['teal', 'maroon', 'navy'].map(photoFile)));
+  await expect(page.getByText('Queued')).toHaveCount(3);
+  await page.getByRole('button', { name: 'Complete' }).click();
+  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Queued')).toHaveCount(3);
+  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+
+  await goOnline(page);
+  await expect(page.getByText('Queued')).toHaveCount(0, { timeout: 30_000 });
+  await expect(page.getByText('Pending', { exact: true })).toBeHidden();
+  await expect(page.getByText('Done', { exact: true })).toBeVisible();
+  expect((await crew.get(`/tasks/${task.id}`)).status).toBe('done');
+  const { items } = await crew.get(`/photos?ownerId=${task.id}`);
+  expect(items).toHaveLength(3);
+  const { body } = await crew.request('GET', new URL(items[0].url).pathname);
+  expect(await sharp(body).metadata()).toMatchObject({ width: 1600, height: 1200 });
+});
+
+test('a track check goes on after a restart, and puts the board right', async ({ company, openApp }) => {
+  const track = await company.addTrack(3, { name: 'Lumber spur' });
+  await company.place(track.spots[0], await company.addCar({ carNumber: 'ABCX 1' }));
+  await company.place(track.spots[1], await company.addCar({ carNumber: 'ABCX 2' }));
+  const page = await openApp(await company.addUser('crew'), { path: 'track-check' });
+  const press = (name) => page.getByRole('button', { name }).click();
+  await press('Lumber spur');
+  await press('Spot 1');
+  await press('Same');
+  await expect(page.getByText('ABCX 2')).toBeVisible();
+  await expectAccessible(page);
+  await page.reload();
+  await press('Empty');
+  await press('Other car');
+  await page.getByLabel('Car number').fill('newx-009');
+  await press('Record this car');
+  await press('Apply the check');
+  await expect(page.getByText('Not found in a check')).toBeVisible();
+  await expect.poll(() => company.numbersOn(track)).toEqual(['ABCX 1', null, 'NEWX 9']);
+});
+
+test("a clerk's new task reaches the crew's phone without a refresh", async ({ company, openApp }) => {
+  const phone = await openApp(await company.addUser('crew', 'Day Crew'));
+  await expect(phone.getByText('No open tasks for you')).toBeVisible();
+  const desk = await openApp(company.admin, { path: 'tasks', screen: 'desk' });
+  await desk.getByRole('button', { name: 'New task' }).click();
+  await desk.getByLabel('Title').fill('Check the derail');
+  await desk.getByRole('button', { name: 'Assigned to' }).click();
+  await desk.getByText('Day Crew').click();
+  await desk.getByRole('button', { name: 'Save task' }).click();
+  await expect(phone.getByText('Check the derail')).toBeVisible();
+});
