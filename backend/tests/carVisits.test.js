@@ -62,6 +62,26 @@ describe('visits', () => {
     assert.deepEqual((await yard.admin.get(`/railcars?q=${expected.carNumber}`)).items, []);
   });
 
+  test("a car takes its shipment's customer and commodity, and its release warns until it is empty", async () => {
+    const [customer, commodity] = [await yard.addCustomer(), await yard.addCommodity()];
+    const { id: shipmentId } = await yard.admin.post('/shipments', {
+      yardId: yard.yard.id,
+      customerId: customer.id,
+      direction: 'inbound',
+      mode: 'rail',
+      reference: 'BOL 1',
+      expectedAt: ago(0),
+      lines: [{ commodityId: commodity.id, quantity: 40 }],
+    });
+    const [full, empty] = [await yard.addCar({ shipmentId }), await yard.addCar({ shipmentId, loadState: 'empty' })];
+    assert.deepEqual([full.customerId, full.commodityId], [customer.id, commodity.id]);
+    assert.deepEqual(
+      (await yard.step('release', full)).warnings.map(({ code }) => code),
+      ['goods_remain'],
+    );
+    assert.deepEqual((await yard.step('release', empty)).warnings, []);
+  });
+
   test('a hold needs a reason, which goes with it', async () => {
     assertRefusal(await tryAdd({ carNumber: 'HELD 1', holdKind: 'rejected' }), 422, 'invalid', 'holdReason');
     const car = await yard.addCar({ holdKind: 'rejected', holdReason: 'Wet load' });

@@ -48,3 +48,12 @@ export function followCarArrival(records, { before, car }, act) {
     if (shipmentId && records.get('shipments', shipmentId)) refreshStatus(records, shipmentId, car.arrivedAt ?? act.at);
   }
 }
+
+export function warnOfGoodsAboard(records, { car, event }, act) {
+  if (event.kind !== 'released' || !car.shipmentId || car.loadState === 'empty') return;
+  const shipment = records.get('shipments', car.shipmentId);
+  if (shipment?.direction !== 'inbound' || shipment.status === 'cancelled') return;
+  if (linesOf(records, shipment.id).some((line) => leftOn(line).gt(0))) {
+    act.warn('goods_remain', `${car.carNumber} is not empty: ${shipment.reference} has goods left to unload`);
+  }
+}

@@ -86,7 +86,7 @@ function CarForm({ navigation, car, shipmentId }) {
         />
         {car ? null : <SegmentedField name="presence" label="The car" options={PRESENCE} />}
         {presence === 'arrived' ? (
-          <DateTimeField name="arrivedAt" label="Arrived at" hint="Leave it blank for now." optional />
+          <DateTimeField name="arrivedAt" label="Arrived at" hint="Blank means just now." optional />
         ) : null}
         {presence === 'expected' ? <DateTimeField name="etaAt" label="ETA" optional /> : null}
       </Card>

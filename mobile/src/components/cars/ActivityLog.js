@@ -3,10 +3,10 @@ import { DataList, ListCard } from '../kit';
 import { eventText } from './eventText';
 
 const COLUMNS = [
-  { key: 'when', title: 'When', flex: 2 },
   { key: 'carNumber', title: 'Car', width: 150 },
   { key: 'title', title: 'What', width: 160 },
   { key: 'detail', title: 'Detail', flex: 3 },
+  { key: 'when', title: 'When', flex: 2 },
   { key: 'who', title: 'Who' },
 ];
 

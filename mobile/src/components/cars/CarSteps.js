@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { arriveCar, departCar, releaseCar, removeCar } from '@domain/actions/railcars.js';
 import { invalid } from '@domain/errors.js';
 import { carCan } from '@domain/rail/vocabulary.js';
-import { serverNow } from '../../hooks/data';
+import { hold } from '../../context/boardStore';
+import { chooseYard, serverNow } from '../../hooks/data';
 import { Button, DateTimeField, FormSheet, Row, SegmentedField, useShapeForm } from '../kit';
 import { performWithUndo } from './carChanges';
 
@@ -29,6 +31,17 @@ function EarlierStepSheet({ car, verbs, onClose }) {
       <DateTimeField name="at" label="When" />
     </FormSheet>
   );
+}
+
+function PlaceButton({ car }) {
+  const navigation = useNavigation();
+  function pickUp() {
+    chooseYard(car.yardId);
+    hold([car]);
+    navigation.navigate('Tracks');
+  }
+  const title = car.trackId ? 'Move on the board' : 'Place on the board';
+  return <Button title={title} icon="git-commit-outline" variant="secondary" onPress={pickUp} />;
 }
 
 /** The steps that a car's state allows, the usual next one first. Each can be undone, so none asks first. */
@@ -58,6 +71,7 @@ export function CarSteps({ car }) {
           ) : null}
         </Row>
       ) : null}
+      {carCan(car, 'place') ? <PlaceButton car={car} /> : null}
       {verbs.length ? (
         <Button
           small
