@@ -13,6 +13,7 @@ export function useRecords(select, deps = [select]) {
 }
 
 export const isPending = (id) => useSyncStore.getState().engine.pendingIds.has(id);
+export const withPending = (row) => row && { ...row, pending: isPending(row.id) };
 export const usePending = (id) => useSyncStore((state) => state.engine.pendingIds.has(id));
 
 export const useUser = () => useSession((state) => state.user);
