@@ -86,13 +86,11 @@ export default function DemurrageScreen({ navigation }) {
   const header = (
     <>
       <Grid>
-        <CountCard label="Accrued now" value={formatMoney(total.accrued)} icon="cash-outline" tone="red" />
+        <CountCard label="Accrued now" value={formatMoney(total.accrued)} />
         <CountCard
           label={byThen}
           value={formatMoney(total.projected)}
           hint={serviceDate ? 'The next service day' : 'No service days are set'}
-          icon="trending-up"
-          tone="amber"
         />
         <CountCard label="Past free time" value={countAt('over')} icon="alert-circle-outline" tone="red" />
         <CountCard label="On their last free day" value={countAt('soon')} icon="timer-outline" tone="amber" />

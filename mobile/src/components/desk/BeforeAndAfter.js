@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { OPEN_ENDS } from '@domain/rail/vocabulary';
 import { LINE_KINDS } from '@domain/switching/lines';
 import { colors, radius, space, tones } from '../../constants/theme';
-import { Card, Row, Stack, Text } from '../kit';
+import { Card, Row, Stack, Text, useIsWide } from '../kit';
 
 function SpotCell({ spot, car, kind }) {
   if (!car) {
@@ -29,12 +29,15 @@ function SpotCell({ spot, car, kind }) {
 }
 
 function TrackPair({ track, kinds }) {
+  const wide = useIsWide();
+  // A phone has room for four spots, so it shows only those that the engine touches.
+  const spots = track.spots.filter(({ before, after }) => wide || kinds.has(before?.id) || kinds.has(after?.id));
   const stage = (title, key) => (
     <Row gap="xs">
       <Text variant="label" style={styles.stage}>
         {title}
       </Text>
-      {track.spots.map((spot) => (
+      {spots.map((spot) => (
         <SpotCell key={spot.id} spot={spot} car={spot[key]} kind={kinds.get(spot[key]?.id)} />
       ))}
     </Row>
@@ -48,7 +51,7 @@ function TrackPair({ track, kinds }) {
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.rows}>
         <Row gap="xs">
           <View style={styles.stage} />
-          {track.spots.map((spot) => (
+          {spots.map((spot) => (
             <Text key={spot.id} variant="secondary" align="center" style={styles.position}>
               {spot.position}
             </Text>
