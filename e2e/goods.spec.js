@@ -5,7 +5,7 @@ test('goods go from a car to a location, are split without signal, and leave by 
   openApp,
 }) => {
   const { admin, yard } = company;
-  const customer = await company.addCustomer({ name: 'Pine Ridge Lumber' });
+  const customer = await company.addCustomer({ name: 'Pine Ridge Lumber', checklist: ['Check straps'] });
   const commodity = await company.addCommodity({ name: 'Studs' });
   const page = await openApp(admin, { path: 'locations' });
   const press = (name) => page.getByRole('button', { name }).last().click();
@@ -41,23 +41,45 @@ test('goods go from a car to a location, are split without signal, and leave by 
   await company.place((await company.addTrack(2)).spots[0], (await cars())[0]);
   await sees('On spot');
 
+  await page.getByRole('checkbox', { name: 'Check straps' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await press('Add a document');
+  await (await chooser).setFiles({ name: 'lading.txt', mimeType: 'text/plain', buffer: Buffer.from('20 bundles') });
+  await press('Bill of lading');
+  const download = page.waitForEvent('download');
+  await press('Save lading.txt');
+  expect((await download).suggestedFilename()).toBe('lading.txt');
+  await press(/^Edit$/);
+  await fill('Notes', 'Tarped');
+  await press('Save shipment');
+  await sees('Tarped');
   await press('Receive');
+  await fill('Quantity', '12');
   await press('Receive');
-  await press('Release');
+  await sees('12 of 20 bundles');
+
+  await page.goto('tracks');
+  await sees('Studs · 12 of 20 bundles');
+  await page.getByText('TYDX 501').first().click();
+  await press('Unload Studs');
+  await press(/^Receive$/);
+  await sees('Studs · Empty');
+  await press(/^Release$/);
   await expect.poll(cars).toMatchObject([{ loadState: 'empty', status: 'released' }]);
+  await admin.post(`/railcars/${(await cars())[0].id}/depart`, {});
 
   await page.goto('inventory');
-  await press('Studs');
+  await press(/Studs.*12 bundles|12 bundles.*Studs/);
   await sees('TYDX 501 → R-01');
   await goOffline(page);
   await press('Move');
   await fill('Quantity', '21');
   await pick('To location', 'R-03');
   await press('Move');
-  await sees('Only 20 bundles in stock');
+  await sees('Only 12 bundles in stock');
   await fill('Quantity', '8');
   await press('Move');
-  await sees('12 bundles');
+  await sees('4 bundles');
   await goOnline(page);
   await sees('Moved 8 bundles');
 

@@ -1,12 +1,24 @@
 import * as locationActions from '../../domain/actions/locations.js';
 import * as stockActions from '../../domain/actions/stock.js';
+import { localDate } from '../../domain/calendar.js';
 import { id, optional, text } from '../../domain/shapes.js';
-import { listItems, listMovements } from '../crud/goods.js';
+import { listItems, listMovements, stockOnHand } from '../crud/goods.js';
 import { needRow } from '../crud/records.js';
 import { pageQuery, pageShape, queryFlag, recordShape } from '../schemas/common.js';
+import { CSV_CONTENT_TYPE, toCsv } from '../services/csv.js';
 
 const item = recordShape('items');
 const filters = { yardId: optional(id), customerId: optional(id), locationId: optional(id), q: optional(text()) };
+
+const stockColumns = (timezone) => [
+  { header: 'Customer', value: (row) => row.customer },
+  { header: 'Commodity', value: (row) => row.commodity },
+  { header: 'Lot', value: (row) => row.lot },
+  { header: 'Location', value: (row) => row.code },
+  { header: 'Quantity', value: (row) => row.quantity },
+  { header: 'Unit', value: (row) => row.unit },
+  { header: 'Received', value: (row) => localDate(row.receivedAt, timezone) },
+];
 
 export default function inventoryRoutes(api) {
   api.records('areas', { filters: { yardId: optional(id) }, orderBy: ['name', 'id'] });
@@ -17,6 +29,16 @@ export default function inventoryRoutes(api) {
     '/inventory',
     { summary: 'List open items, oldest first', query: { ...filters, ...pageQuery }, reply: pageShape(item) },
     listItems,
+  );
+  api.read(
+    '/inventory/export',
+    { summary: 'Stock on hand as CSV, by customer', query: { yardId: optional(id), customerId: optional(id) } },
+    async (context, input) => {
+      const { timezone } = await needRow(context.db, context.companyId, 'companies', context.companyId);
+      const rows = await stockOnHand(context, input);
+      context.reply.type(CSV_CONTENT_TYPE).header('content-disposition', 'attachment; filename="stock.csv"');
+      return toCsv(stockColumns(timezone), rows);
+    },
   );
   api.read('/inventory/:id', { summary: 'One item, open or closed', reply: item }, ({ db, companyId }, input) =>
     needRow(db, companyId, 'items', input.id),

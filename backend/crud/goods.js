@@ -5,6 +5,9 @@ import { matching, needRow, rowsOf } from './records.js';
 const idsNamed = (db, companyId, table, column, text) =>
   db.selectFrom(table).select('id').where('companyId', '=', companyId).where(contains(column, text));
 
+const sameCompany = (table, column, companyId) => (join) =>
+  join.onRef(`${table}.id`, '=', column).on(`${table}.companyId`, '=', companyId);
+
 export async function listShipments({ db, companyId }, { cursor, limit, q, ...filters }) {
   let query = matching(rowsOf(db, companyId, 'shipments'), filters);
   if (q) {
@@ -48,11 +51,9 @@ function withAncestors(family, itemId) {
 
 export async function listMovements({ db, companyId }, { id, sinceReceipt }) {
   const { rootItemId } = await needRow(db, companyId, 'items', id);
-  const joined = (table, column) => (join) =>
-    join.onRef(`${table}.id`, '=', `movements.${column}`).on(`${table}.companyId`, '=', companyId);
   const family = await rowsOf(db, companyId, 'movements')
-    .leftJoin('railcars', joined('railcars', 'railcarId'))
-    .leftJoin('shipments', joined('shipments', 'shipmentId'))
+    .leftJoin('railcars', sameCompany('railcars', 'movements.railcarId', companyId))
+    .leftJoin('shipments', sameCompany('shipments', 'movements.shipmentId', companyId))
     .select(['railcars.carNumber', 'shipments.reference'])
     .where('rootItemId', '=', rootItemId)
     // Only a direct transload has two in one write, and "receive" sorts before "ship".
@@ -62,4 +63,26 @@ export async function listMovements({ db, companyId }, { id, sinceReceipt }) {
     .execute();
   const own = ({ itemId, fromItemId }) => itemId === id || fromItemId === id;
   return unpaged(sinceReceipt ? withAncestors(family, id) : family.filter(own));
+}
+
+/** Every open item with its names, by customer and commodity. */
+export function stockOnHand({ db, companyId }, { yardId, customerId }) {
+  return matching(db.selectFrom('items'), { 'items.companyId': companyId, 'items.yardId': yardId, customerId })
+    .where('items.shippedAt', 'is', null)
+    .innerJoin('customers', sameCompany('customers', 'items.customerId', companyId))
+    .innerJoin('commodities', sameCompany('commodities', 'items.commodityId', companyId))
+    .innerJoin('locations', sameCompany('locations', 'items.locationId', companyId))
+    .select([
+      'customers.name as customer',
+      'commodities.name as commodity',
+      'unit',
+      'code',
+      'lot',
+      'quantity',
+      'receivedAt',
+    ])
+    .orderBy('customer')
+    .orderBy('commodity')
+    .orderBy('receivedAt')
+    .execute();
 }

@@ -5,6 +5,7 @@ export async function up(schema) {
     accountingRef: 'text?',
     notes: 'text?',
     contacts: 'list',
+    checklist: 'list',
     active: 'boolean',
   });
   await schema.records('commodities', { name: 'text', kind: 'text', unit: 'text', active: 'boolean' });

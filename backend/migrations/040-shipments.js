@@ -9,6 +9,7 @@ export async function up(schema) {
     status: 'text',
     createdBy: 'id -> users',
     notes: 'text?',
+    checklist: 'list',
     createdAt: 'instant?',
     arrivedAt: 'instant?',
     startedAt: 'instant?',
@@ -23,6 +24,14 @@ export async function up(schema) {
     shortReason: 'text?',
     endedAt: 'instant?',
   });
+  await schema.records('documents', {
+    shipmentId: 'id -> shipments',
+    kind: 'text',
+    name: 'text',
+    file: 'text',
+    createdAt: 'instant',
+  });
+  await schema.companyIndex('documents', ['shipmentId']);
   await schema.companyIndex('shipments', ['expectedAt', 'id']);
   await schema.companyIndex('shipmentLines', ['shipmentId']);
 }

@@ -1,14 +1,12 @@
-import { createHash, randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import { invalid } from '../../domain/errors.js';
+import { uploadName, uploadPath, writeWhole } from './uploads.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXELS = 60_000_000;
 const THUMBNAIL_SIDE = 300;
 
 export const photoPath = (dataDir, companyId, file, { thumbnail = false } = {}) =>
-  path.join(dataDir, 'uploads', companyId, thumbnail ? `${file}-small` : file);
+  uploadPath(dataDir, companyId, thumbnail ? `${file}-small` : file);
 
 /** Decoding the whole image for its thumbnail is what proves that it is one. */
 async function decode(bytes) {
@@ -25,17 +23,10 @@ async function decode(bytes) {
   throw invalid('That file is not a JPEG, PNG or WebP image of up to 60 megapixels', 'file');
 }
 
-async function writeWhole(file, bytes) {
-  const draft = `${file}.${randomUUID()}`;
-  await fs.mkdir(path.dirname(file), { recursive: true });
-  await fs.writeFile(draft, bytes, { flush: true });
-  await fs.rename(draft, file);
-}
-
 /** Stores a photo and its thumbnail under the hash of its bytes, so that a repeated upload overwrites nothing else. */
 export async function storePhoto(dataDir, companyId, bytes) {
   const { format, thumbnail } = await decode(bytes);
-  const file = createHash('sha256').update(bytes).digest('hex');
+  const file = uploadName(bytes);
   await writeWhole(photoPath(dataDir, companyId, file), bytes);
   await writeWhole(photoPath(dataDir, companyId, file, { thumbnail: true }), thumbnail);
   return { file, type: `image/${format}` };

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { sum } from '../../domain/decimal.js';
 import { assertRefusal, createCompany, hoursAgo } from './support/company.js';
 import { useServer } from './support/server.js';
 
@@ -151,4 +153,80 @@ test('shipments are closed short, cancelled and deleted, and containers need the
     'cancelled',
     'completed',
   ]);
+});
+
+test("a shipment copies its customer's checklist, and keeps its documents private", async () => {
+  const { admin, anyone, addCustomer, shipment } = await goodsYard();
+  const customer = await addCustomer({ checklist: ['Check seals', 'Count'] });
+  const { id } = await shipment('inbound', 5, { customerId: customer.id });
+  await admin.patch(`/customers/${customer.id}`, { checklist: [] });
+  const { checklist } = await admin.post(`/shipments/${id}/checklist`, { step: 1, done: true });
+  assert.deepEqual(checklist, [
+    { text: 'Check seals', done: false },
+    { text: 'Count', done: true },
+  ]);
+
+  function upload(bytes) {
+    const form = new FormData();
+    form.set('file', new Blob([bytes]), 'Lading é.pdf');
+    return admin.request('POST', `/shipments/${id}/documents?kind=bol`, form);
+  }
+  assertRefusal(await upload(Buffer.alloc(21 * 1024 * 1024)), 413, 'too_large');
+  const { body: document } = await upload('twenty bundles');
+  const file = `/documents/${document.id}/file`;
+  assert.deepEqual([document.name, String(await admin.get(file))], ['Lading é.pdf', 'twenty bundles']);
+  assert.equal((await anyone.request('GET', file)).status, 401);
+  assert.equal((await (await createCompany(server)).admin.request('GET', file)).status, 404);
+  await admin.delete(`/documents/${document.id}`);
+  assert.deepEqual((await admin.get(`/shipments/${id}/documents`)).items, []);
+});
+
+test('a move completes its task, and the export shows the goods at their new place', async () => {
+  const { admin, locations, stock } = await goodsYard();
+  const item = await stock(4, { lot: 'A7' });
+  const task = await admin.post('/tasks', { title: 'Clear R-01', type: 'move', linkType: 'item', linkId: item.id });
+  await admin.post('/move', { itemId: item.id, toLocationId: locations[2].id, quantity: 4 });
+  assert.equal((await admin.get(`/tasks/${task.id}`)).status, 'done');
+  assert.match(String(await admin.get(`/inventory/export?customerId=${item.customerId}`)), /,A7,R-03,4,bundle,/);
+});
+
+test('under concurrent writers, stock is never negative and always equals its movements', async () => {
+  const step = fc.record({
+    path: fc.constantFrom('/move', '/move', '/ship', '/adjust'),
+    pick: fc.nat(),
+    tenths: fc.integer({ min: 1, max: 60 }),
+  });
+  const rounds = fc.array(fc.array(step, { minLength: 4, maxLength: 6 }), { minLength: 4, maxLength: 5 });
+  const { admin, locations, shipment, onLine, stock } = await goodsYard({ kind: 'bulk', unit: 'ton' });
+  const outbound = await shipment('outbound', 100_000);
+
+  async function check(batches) {
+    const ids = [(await stock(12)).id];
+    for (const batch of batches) {
+      const send = ({ path, pick, tenths }) =>
+        admin.request(
+          'POST',
+          path,
+          onLine(outbound, tenths / 10, {
+            itemId: ids[pick % ids.length],
+            toLocationId: locations[tenths % 3].id,
+            reason: 'Count',
+          }),
+        );
+      for (const { status, body } of await Promise.all(batch.map(send))) {
+        assert.ok([200, 422].includes(status), JSON.stringify(body));
+        if (body.item && !ids.includes(body.item.id)) ids.push(body.item.id);
+      }
+    }
+    for (const id of ids) {
+      const { quantity, shippedAt } = await admin.get(`/inventory/${id}`);
+      const change = (movement) => {
+        if (movement.kind === 'move' && !movement.fromItemId) return 0;
+        return movement.kind === 'ship' || movement.fromItemId === id ? `-${movement.quantity}` : movement.quantity;
+      };
+      const total = sum((await admin.get(`/inventory/${id}/movements`)).items.map(change));
+      assert.deepEqual([total.toFixed(), total.gte(0), total.eq(0)], [quantity, true, shippedAt !== null]);
+    }
+  }
+  await fc.assert(fc.asyncProperty(rounds, check), { seed: 5, numRuns: 12 });
 });

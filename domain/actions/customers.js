@@ -17,6 +17,7 @@ const customer = {
     accountingRef: optional(text(100)),
     notes: optional(longText),
     contacts: list(contact, 50).optional(),
+    checklist: list(text(), 50).optional(),
     active: flag.optional(),
   },
   check: (records, row) => refuseRepeat(records.all('customers'), row, 'name', 'Another customer has that name'),

@@ -8,8 +8,10 @@ import { editDetails, startVisit } from '../rail/visits.js';
 import {
   carNumber,
   choice,
+  flag,
   id,
   instant,
+  integer,
   list,
   longText,
   name,
@@ -96,6 +98,7 @@ export const addShipment = defineAction({
       status: 'planned',
       createdBy: act.user.id,
       createdAt: act.now,
+      checklist: customer.checklist.map((step) => ({ text: step, done: false })),
     };
     return saveParts(records, records.add('shipments', { ...input, ...made }), input, act);
   },
@@ -137,7 +140,7 @@ export const deleteShipment = defineAction({
     if (shipment.status !== 'planned') throw invalid('Only a planned shipment can be deleted');
     for (const car of records.everBy('railcars', 'shipmentId', shipment.id))
       editDetails(records, car, { shipmentId: null }, act);
-    for (const table of ['containers', 'shipmentLines']) {
+    for (const table of ['containers', 'documents', 'shipmentLines']) {
       for (const row of records.everBy(table, 'shipmentId', shipment.id)) records.remove(table, row.id);
     }
     return records.remove('shipments', shipment.id);
@@ -157,5 +160,20 @@ export const closeLineShort = defineAction({
     if (leftOn(line).eq(0)) throw invalid('Nothing is left on this line');
     records.patch('shipmentLines', line.id, { shortReason: input.reason });
     return shipmentView(records, refreshStatus(records, line.shipmentId, act.at));
+  },
+});
+
+export const tickChecklist = defineAction({
+  ...common,
+  route: 'POST /shipments/:id/checklist',
+  permission: 'goods.work',
+  summary: "Tick or untick a step of a shipment's checklist, counted from 0",
+  shape: z.object({ step: integer(0, 100), done: flag }),
+  describe: (records, input) => `Tick the checklist of ${referenceOf(records, input)}`,
+  apply(records, { id: shipmentId, step, done }) {
+    const { checklist } = records.need('shipments', shipmentId);
+    if (!checklist[step]) throw invalid('The checklist has no such step', 'step');
+    const ticked = checklist.map((each, index) => (index === step ? { ...each, done } : each));
+    return records.patch('shipments', shipmentId, { checklist: ticked });
   },
 });

@@ -7,6 +7,7 @@ import { shipmentView } from '../goods/shipments.js';
 import {
   addMovement,
   changeItem,
+  completeTasks,
   needLine,
   refuseMoreThanStock,
   sendOut,
@@ -122,6 +123,7 @@ export const moveGoods = defineAction({
       fromItemId: splits ? source.id : null,
     };
     addMovement(records, item, { kind: 'move', quantity: moved, at, ...route }, act);
+    completeTasks(records, source.id, 'move', act);
     warnOverCapacity(records, location, act);
     return { item, warnings: act.warnings };
   },

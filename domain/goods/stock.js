@@ -1,4 +1,5 @@
 import { latest } from '../calendar.js';
+import { doneBy } from '../crew/tasks.js';
 import { decimal, sum, toQuantity } from '../decimal.js';
 import { invalid, RuleError } from '../errors.js';
 import { changeCar } from '../rail/changeCar.js';
@@ -59,6 +60,15 @@ export function needLine(records, lineId, direction, field = 'shipmentLineId') {
   return { line, shipment, commodity: records.need('commodities', line.commodityId) };
 }
 
+/** Doing the work completes the open tasks that asked for it. */
+export function completeTasks(records, linkId, type, act) {
+  for (const task of records.by('tasks', 'linkId', linkId)) {
+    if (task.type === type) records.patch('tasks', task.id, doneBy(act));
+  }
+}
+
+const TASK_TYPE = { inbound: 'unload', outbound: 'load' };
+
 function updateCar(records, shipment, { railcarId, carDone }, act) {
   const car = records.need('railcars', railcarId);
   const inbound = shipment.direction === 'inbound';
@@ -76,6 +86,7 @@ function updateCar(records, shipment, { railcarId, carDone }, act) {
     ...(joins && { shipmentId: shipment.id, customerId: shipment.customerId }),
   };
   changeCar(records, car, fields, { kind: inbound ? 'unloaded' : 'loaded' }, act);
+  if (done) completeTasks(records, car.id, TASK_TYPE[shipment.direction], act);
 }
 
 /** Counts `quantity` against a line, and brings its shipment and car up to date. Gives what a movement says of them. */
@@ -88,6 +99,7 @@ export function handleLine(records, { line, shipment, commodity }, quantity, inp
   records.patch('shipmentLines', line.id, { handledQty: toQuantity(quantity.plus(line.handledQty)) });
   const updated = refreshStatus(records, shipment.id, act.at);
   if (input.railcarId) updateCar(records, updated, input, act);
+  if (updated.status === 'completed') completeTasks(records, shipment.id, TASK_TYPE[shipment.direction], act);
   return { shipmentId: shipment.id, shipmentLineId: line.id, railcarId: input.railcarId };
 }
 

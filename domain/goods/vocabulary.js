@@ -32,3 +32,12 @@ export const MOVEMENT_KINDS = {
   ship: { label: 'Shipped', tone: 'amber' },
   adjust: { label: 'Adjusted', tone: 'red' },
 };
+
+export const DOCUMENT_KINDS = {
+  bol: { label: 'Bill of lading' },
+  packing_list: { label: 'Packing list' },
+  other: { label: 'Other' },
+};
+
+export const MAX_DOCUMENT_BYTES = 20 * 1024 * 1024;
+export const DOCUMENT_LIMIT = 'A document may be up to 20 MB';

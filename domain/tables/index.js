@@ -3,7 +3,7 @@ import { areas, items, locations, movements } from './inventory.js';
 import { invoices } from './invoices.js';
 import { commodities, companies, contracts, customers, users } from './office.js';
 import { railcarEvents, railcars } from './railcars.js';
-import { containers, shipmentLines, shipments } from './shipments.js';
+import { containers, documents, shipmentLines, shipments } from './shipments.js';
 import { switchLists } from './switchLists.js';
 import { blueFlags, spots, tracks, yards } from './yard.js';
 
@@ -20,6 +20,7 @@ export const TABLES = {
   blueFlags,
   shipments,
   shipmentLines,
+  documents,
   railcars,
   railcarEvents,
   tasks,

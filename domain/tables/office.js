@@ -22,6 +22,7 @@ export const customers = defineTable({
     accountingRef: 'text?',
     notes: 'text?',
     contacts: 'list',
+    checklist: 'list',
     active: 'boolean',
   },
 });

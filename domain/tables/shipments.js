@@ -1,4 +1,4 @@
-import { defineTable } from './define.js';
+import { defineTable, never } from './define.js';
 
 export const shipments = defineTable({
   noun: 'shipment',
@@ -13,6 +13,8 @@ export const shipments = defineTable({
     status: 'text',
     createdBy: 'id',
     notes: 'text?',
+    // The customer's steps as they were when the shipment was made, each `{text, done}`.
+    checklist: 'list',
     createdAt: 'instant?',
     arrivedAt: 'instant?',
     startedAt: 'instant?',
@@ -39,4 +41,10 @@ export const containers = defineTable({
   noun: 'container',
   inPlay: ({ status }) => status !== 'out',
   fields: { shipmentId: 'id', isoNumber: 'text', sizeType: 'text', status: 'text', locationId: 'id?' },
+});
+
+export const documents = defineTable({
+  noun: 'document',
+  inPlay: never,
+  fields: { shipmentId: 'id', kind: 'text', name: 'text', file: 'text', createdAt: 'instant' },
 });

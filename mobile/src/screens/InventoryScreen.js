@@ -4,7 +4,8 @@ import { TABLES } from '@domain/tables/index.js';
 import { itemView } from '../components/goods/common';
 import { ActionRow, DataList, FilterBar, PendingBadge, Screen, Stack, Text } from '../components/kit';
 import { usePending, useOnline, useRecords, useServerList, useYard } from '../hooks/data';
-import { formatDate, formatQuantity } from '../utils/format';
+import { saveServerFile } from '../services/serverFiles';
+import { formatDate, formatQuantity, today } from '../utils/format';
 
 const amountOf = (item) => formatQuantity(item.quantity, item.commodity.unit);
 
@@ -83,10 +84,16 @@ export default function InventoryScreen({ navigation }) {
     (records) => byLocation(records, fromServer ? fetched : records.by('items', 'yardId', yard.id), q),
     [fromServer, fetched, yard.id, q],
   );
+  const exportStock = () =>
+    saveServerFile('/inventory/export', { name: `Stock ${today()}.csv`, params: { yardId: yard.id } });
   const open = ({ id }) => navigation.navigate('Item', { id });
 
   return (
-    <Screen scroll={false} subtitle={yard.name}>
+    <Screen
+      scroll={false}
+      subtitle={yard.name}
+      actions={[{ label: 'Export stock', icon: 'download-outline', onPress: exportStock }]}
+    >
       <DataList
         items={items}
         {...(fromServer && { ...paging, onRetry: refetch, onLoadMore: loadMore })}

@@ -4,6 +4,8 @@ import { isTouched, leftOn } from '@domain/goods/shipments.js';
 import { CONTAINER_STATUSES, DIRECTIONS, SHIPMENT_STATUSES } from '@domain/goods/vocabulary.js';
 import { CAR_STATES, carState, LOAD_STATES } from '@domain/rail/vocabulary.js';
 import { progressOf } from '../components/goods/common';
+import { ShipmentChecklist } from '../components/goods/Checklists';
+import { DocumentsCard } from '../components/goods/DocumentsCard';
 import { ContainerSheet } from '../components/goods/ContainerSheet';
 import { HandleSheet } from '../components/goods/HandleSheet';
 import { routeOf } from '../components/goods/ShipmentCard';
@@ -191,6 +193,8 @@ export default function ShipmentScreen({ navigation, route }) {
           <Card title="Status">
             <Timeline items={stepsOf(shipment)} />
           </Card>
+          <ShipmentChecklist shipment={shipment} />
+          <DocumentsCard shipmentId={id} />
           {mayManage && inPlay && !lines.some(isTouched) ? (
             <EndButtons shipment={shipment} navigation={navigation} />
           ) : null}

@@ -5,6 +5,7 @@ import { CAR_STATES, carCan, carState } from '@domain/rail/vocabulary.js';
 import { hold, openSheet, resetBoard, select } from '../../context/boardStore';
 import { useCan, useRecords } from '../../hooks/data';
 import { formatDayTime, inCompanyZone, plural } from '../../utils/format';
+import { CarGoodsRows } from '../goods/CarGoodsRows';
 import { ActionRow, Button, Grid, InfoRow, Sheet } from '../kit';
 import { CarWords } from './CarWords';
 import { arrive, depart, release, shove, SHOVE_WAYS, takeOff } from './commands';
@@ -56,6 +57,7 @@ export function CarSheet({ seen, now, onOpenCar }) {
           text={`Release by ${formatDayTime(pull.releaseBy)} to make ${inCompanyZone(pull.serviceDate).toFormat('cccc')}'s pull`}
         />
       ) : null}
+      <CarGoodsRows car={car} />
       {mayWork ? (
         <>
           <Grid wideColumns={2}>

@@ -5,6 +5,7 @@ import { placedCarOn, standingCarOn } from '@domain/rail/layout.js';
 import { CAR_STATES, carState, HOLD_KINDS, LOAD_STATES } from '@domain/rail/vocabulary.js';
 import { isPending } from '../../hooks/data';
 import { formatDayTime, formatDuration, formatMoney, plural } from '../../utils/format';
+import { carProgress } from '../goods/common';
 
 // Words for the board. Cells get flat values, so that one redraws only when what it says changes.
 
@@ -21,7 +22,10 @@ function clockOf(records, car, now) {
 
 export function describeCar(records, car, now) {
   const nameIn = (table, id) => id && records.get(table, id)?.name;
-  const cargo = [nameIn('commodities', car.commodityId), LOAD_STATES[car.loadState]?.label];
+  const cargo = [
+    nameIn('commodities', car.commodityId),
+    carProgress(records, car) ?? LOAD_STATES[car.loadState]?.label,
+  ];
   return {
     carId: car.id,
     carNumber: car.carNumber,

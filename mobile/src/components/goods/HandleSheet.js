@@ -7,7 +7,6 @@ import { stockFor } from '@domain/goods/stock.js';
 import { DIRECTIONS } from '@domain/goods/vocabulary.js';
 import { carCan } from '@domain/rail/vocabulary.js';
 import { perform, useRecords } from '../../hooks/data';
-import { usePosition } from '../../hooks/usePosition';
 import { formatDate, formatQuantity } from '../../utils/format';
 import {
   CheckboxField,
@@ -64,7 +63,6 @@ export function HandleSheet({ shipment, line, railcarId, onClose }) {
   const inbound = shipment.direction === 'inbound';
   const { verb, done } = DIRECTIONS[shipment.direction];
   const { commodity } = line;
-  const position = usePosition();
   const { cars, options, locationId } = useRecords(
     (records) => ({
       cars: records.by('railcars', 'shipmentId', shipment.id).filter((car) => car.arrivedAt),
@@ -84,7 +82,7 @@ export function HandleSheet({ shipment, line, railcarId, onClose }) {
     },
     async onSubmit(input) {
       const action = inbound ? (input.outboundLineId ? transloadGoods : receiveGoods) : shipGoods;
-      const result = await performAskingOver(action, { ...input, ...position });
+      const result = await performAskingOver(action, input);
       const car = cars.find(({ id }) => id === input.railcarId);
       const canGo = car && carCan(car, 'release') && (input.carDone || result.shipment.status === 'completed');
       onClose();

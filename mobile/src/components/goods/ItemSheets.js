@@ -1,17 +1,15 @@
 import { adjustGoods, moveGoods } from '@domain/actions/stock.js';
 import { perform } from '../../hooks/data';
-import { usePosition } from '../../hooks/usePosition';
 import { formatQuantity } from '../../utils/format';
 import { DecimalField, FormSheet, TextField, useShapeForm } from '../kit';
 import { announce, LocationField, unitsOf } from './common';
 
 function ItemSheet({ item, action, verb, done, quantityLabel, onClose, children }) {
-  const position = usePosition();
   const form = useShapeForm({
     shape: action.shape,
     defaultValues: { itemId: item.id, quantity: item.quantity, toLocationId: null, reason: '' },
     async onSubmit(input) {
-      announce(done, await perform(action, { ...input, ...position }));
+      announce(done, await perform(action, input));
       onClose();
     },
   });

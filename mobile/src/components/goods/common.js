@@ -10,6 +10,12 @@ export const unitsOf = (commodity) => UNITS[commodity.unit].plural;
 export const progressOf = (line, commodity) =>
   `${formatNumber(line.handledQty)} of ${formatQuantity(line.quantity, commodity.unit)}`;
 
+/** How far the shipment of a part-loaded car has come, when it has just one line. */
+export function carProgress(records, car) {
+  const lines = car.loadState === 'part' ? records.by('shipmentLines', 'shipmentId', car.shipmentId) : [];
+  return lines.length === 1 ? progressOf(lines[0], records.get('commodities', lines[0].commodityId)) : null;
+}
+
 export const itemView = (records, item) => ({
   ...item,
   customer: records.get('customers', item.customerId),
