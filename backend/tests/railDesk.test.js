@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { addDays } from '../../domain/calendar.js';
 import { assertRefusal, createCompany, hoursAgo } from './support/company.js';
-import { useServer } from './support/server.js';
+import { startServer, useServer } from './support/server.js';
+import { startSmtpServer } from './support/smtp.js';
 
 const server = useServer();
 
@@ -135,4 +136,27 @@ test('a plan becomes a list, is frozen when sent, and its ticks update the board
   const total = (field) => periods.reduce((sum, period) => sum + Number(period[field]), 0);
   assert.deepEqual(['carsIn', 'carsOut', 'demurrage'].map(total), [4, 1, 100]);
   assert.deepEqual([periods[0].occupied, periods.findLast((period) => period.occupied).occupied], [0, 2]);
+});
+
+test('a list says when its e-mail was refused, and can be sent again', async (context) => {
+  const smtp = await startSmtpServer();
+  const mailing = await startServer({ env: smtp.env });
+  context.after(() => mailing.stop().finally(smtp.close));
+  const company = await createCompany(mailing);
+  const { admin, yard } = company;
+  await company.addTrack(2);
+  const car = await company.addCar();
+  const list = await admin.post('/switch-lists', await admin.post('/switch-lists/plan', { yardId: yard.id }));
+  async function send(to) {
+    let { mail } = await admin.post(`/switch-lists/${list.id}/send`, { to });
+    while (mail.state === 'sending') ({ mail } = await admin.get(`/switch-lists/${list.id}`));
+    return mail;
+  }
+
+  smtp.refuse('gone@example.com');
+  assert.match((await send('gone@example.com')).error, /No such mailbox/);
+  assert.equal((await send('yardmaster@example.com')).state, 'sent');
+  const { text, attachments } = await smtp.messageTo('yardmaster@example.com');
+  assert.match(text, new RegExp(`PLACE +${car.carNumber}`));
+  assert.ok(isPdf(attachments[0].content));
 });
