@@ -74,3 +74,42 @@ test("a clerk's new task reaches the crew's phone without a refresh", async ({ c
   await desk.getByRole('button', { name: 'Save task' }).click();
   await expect(phone.getByText('Check the derail')).toBeVisible();
 });
+
+test('a placement refused for a taken spot says who is there, and goes to another spot with its own time', async ({
+  company,
+  openApp,
+}) => {
+  const track = await company.addTrack(3, { name: 'Pit' });
+  const page = await openApp(await company.addUser('crew'), { path: 'tracks' });
+  await expect(page.getByRole('button', { name: 'Pit, spot 1: Empty' })).toBeVisible();
+  await waitUntilInstalled(page);
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Pit, spot 1: Empty' }).click();
+  await page.getByLabel('Car number').fill('ABCX 7');
+  await page.getByRole('button', { name: 'Place ABCX 7' }).click();
+  await expect(page.getByRole('button', { name: 'Pit, spot 1: ABCX 7' })).toBeVisible();
+  const other = await company.admin.post(`/spots/${track.spots[0].id}/place`, { carNumber: 'OTHX 1' });
+  await goOnline(page);
+  await page.goto('sync');
+  await expect(page.getByText('OTHX 1 is on that spot')).toBeVisible();
+  await page.getByRole('button', { name: 'Choose another spot' }).click();
+  await page.getByText('Pit, spot 3').click();
+  await expect.poll(() => company.numbersOn(track)).toEqual(['OTHX 1', null, 'ABCX 7']);
+  const [car] = (await company.admin.get('/railcars?q=ABCX7')).items;
+  expect(car.placedAt < other.placedAt).toBe(true);
+});
+
+test('the office plans a car on the board, and completing the task places it', async ({ company, openApp }) => {
+  const track = await company.addTrack(2, { name: 'Pit' });
+  await company.addCar({ carNumber: 'ABCX 8' });
+  const page = await openApp(company.admin, { path: 'tracks', screen: 'desk' });
+  await page.getByRole('button', { name: 'Pit, spot 2: Empty' }).click();
+  await page.getByRole('dialog').getByText('ABCX 8').click();
+  await page.getByRole('button', { name: 'Make it a task instead' }).click();
+  await page.getByRole('button', { name: 'Save task' }).click();
+  await expect(page.getByText('Planned: ABCX 8')).toBeVisible();
+  await page.goto('tasks');
+  await page.getByText('Spot ABCX 8').click();
+  await page.getByRole('button', { name: 'Complete and place' }).click();
+  await expect.poll(() => company.numbersOn(track)).toEqual([null, 'ABCX 8']);
+});

@@ -15,7 +15,7 @@ export function useTrackWalk() {
 
   function saveWalk(next) {
     setWalk(next);
-    storage.write([[key, JSON.stringify(next)]]);
+    return storage.write([[key, JSON.stringify(next)]]);
   }
   return [walk, saveWalk];
 }

@@ -17,6 +17,7 @@ import {
   Timeline,
 } from '../components/kit';
 import { useCan, usePending, useRecord, useRecords, useServerQuery } from '../hooks/data';
+import { PhotoStrip } from '../components/crew/PhotoStrip';
 import { formatDateTime, formatQuantity } from '../utils/format';
 
 function entryOf(records, movement, unit) {
@@ -103,6 +104,7 @@ export default function ItemScreen({ route }) {
         </Card>
         <History item={item} pending={pending} />
       </Columns>
+      <PhotoStrip ownerType="item" ownerId={item.id} />
       {sheet === 'move' ? <MoveSheet item={item} onClose={() => setSheet(null)} /> : null}
       {sheet === 'adjust' ? <AdjustSheet item={item} onClose={() => setSheet(null)} /> : null}
     </Screen>

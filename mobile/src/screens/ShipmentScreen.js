@@ -28,6 +28,7 @@ import {
 } from '../components/kit';
 import { perform, useCan, useUser } from '../hooks/data';
 import { useShipment } from '../hooks/useShipment';
+import { PhotoStrip } from '../components/crew/PhotoStrip';
 import { formatDateTime } from '../utils/format';
 
 function stepsOf({ status, createdAt, arrivedAt, startedAt, endedAt }) {
@@ -195,6 +196,7 @@ export default function ShipmentScreen({ navigation, route }) {
           </Card>
           <ShipmentChecklist shipment={shipment} />
           <DocumentsCard shipmentId={id} />
+          <PhotoStrip ownerType="shipment" ownerId={id} />
           {mayManage && inPlay && !lines.some(isTouched) ? (
             <EndButtons shipment={shipment} navigation={navigation} />
           ) : null}

@@ -1,3 +1,4 @@
+import { Remedy } from '../components/crew/Remedy';
 import { Banner, Button, confirm, EmptyState, ListCard, Screen, Section, Stack } from '../components/kit';
 import { useSyncStore } from '../context/syncStore';
 import { useNow, useRecords, useSyncState } from '../hooks/data';
@@ -25,7 +26,7 @@ function RefusedAction({ entry, engine }) {
       ]}
       footer={
         <>
-          <Button title="Try again" variant="secondary" small onPress={() => engine.retry(entry.key)} />
+          <Remedy entry={entry} engine={engine} />
           <Button title="Dismiss" variant="dangerOutline" small onPress={dismiss} />
         </>
       }

@@ -49,7 +49,7 @@ export default function TaskFormScreen({ navigation, route }) {
   const options = useRecords((records) => optionsIn(records, yard.id), [yard.id]);
   const form = useShapeForm({
     shape: addTask.shape,
-    defaultValues: task ?? { title: '', type: 'spot', linkType: 'railcar' },
+    defaultValues: task ?? { title: '', type: 'spot', linkType: 'railcar', ...route.params },
     toInput: (typed) => ({
       ...typed,
       linkType: typed.linkId ? typed.linkType : null,

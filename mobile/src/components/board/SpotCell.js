@@ -17,11 +17,17 @@ export const SpotCell = memo(function SpotCell(props) {
   const { spotId, trackName, position, label, outOfService, flagged, wide, mayWork, fit, fitTone, ...car } = props;
   const vacancy = outOfService ? 'Out of service' : 'Empty';
   const name = [`${trackName}, spot ${position}: ${car.carNumber ?? vacancy}`, label, fit, car.clock, car.hazmat];
-  const marks = [car.holdLabel, car.released && 'Released', flagged && 'under a blue flag'];
+  const marks = [
+    car.planned && `planned for ${car.planned}`,
+    car.holdLabel,
+    car.released && 'Released',
+    flagged && 'under a blue flag',
+  ];
   const silhouette = car.carId ? <CarSilhouette carType={car.carType} tone={car.tone} width={wide ? 110 : 54} /> : null;
   const words = (
     <View style={styles.words}>
       {car.carId ? <CarWords stacked={wide} {...car} /> : <Text variant="secondary">{vacancy}</Text>}
+      {car.planned ? <Pill label={`Planned: ${car.planned}`} tone="sky" /> : null}
       {outOfService && car.carId ? <Pill label="Out of service" /> : null}
       {fit && fit !== vacancy ? <Pill label={fit} tone={fitTone} /> : null}
     </View>

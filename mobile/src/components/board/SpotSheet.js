@@ -8,6 +8,7 @@ import { likelyMeant } from '@domain/rail/queue.js';
 import { CAR_STATES, carState } from '@domain/rail/vocabulary.js';
 import { resetBoard, useBoard } from '../../context/boardStore';
 import { useRecords } from '../../hooks/data';
+import { AskCrewToSpot } from '../crew/AskCrewToSpot';
 import { ActionRow, Banner, Button, confirm, FieldError, IconButton, Sheet, Text, TextField } from '../kit';
 import { currentRecords, nameOfCars, placeCut } from './commands';
 import { describeCar } from './describe';
@@ -119,6 +120,7 @@ export function SpotSheet({ spot, queue, now }) {
         />
       ))}
       {candidates.length > OFFERED ? <Text variant="secondary">Type the last digits to find other cars.</Text> : null}
+      {cut.length === 1 && cut[0].id ? <AskCrewToSpot car={cut[0]} spot={spot} onAsk={resetBoard} /> : null}
       <EarlierTime />
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { carOn, carsOnTrack, feetUsed, flagsOn, spotsOf } from '@domain/rail/lay
 import { OPEN_ENDS } from '@domain/rail/vocabulary.js';
 import { colors, radius, space, tones } from '../../constants/theme';
 import { useCan, usePending, useRecords, useUser } from '../../hooks/data';
-import { formatDayTime, formatNumber } from '../../utils/format';
+import { formatAgo, formatDayTime, formatNumber } from '../../utils/format';
 import { Button, Icon, Row, Text } from '../kit';
 import { raiseFlag, takeDownFlagOf, takeDownOwnFlag } from './commands';
 import { toneOfCar } from './describe';
@@ -62,6 +62,7 @@ export const TrackHeader = memo(function TrackHeader({ track, wide, now }) {
     (records) => ({ cars: carsOnTrack(records, track.id), flags: flagsOn(records, track.id) }),
     [track],
   );
+  const checker = useRecords((records) => records.get('users', track.lastCheckedBy), [track]);
   const userId = useUser().id;
   const mayRaise = useCan('flags.raise') && !flags.some((flag) => flag.userId === userId);
   const feet = feetUsed(cars);
@@ -71,6 +72,7 @@ export const TrackHeader = memo(function TrackHeader({ track, wide, now }) {
     `${cars.length} of ${track.spotCount} spots`,
     `${formatNumber(feet)}${length} ft${overLength ? ', over length' : ''}`,
     OPEN_ENDS[track.openEnd].label,
+    ...(checker ? [`Checked ${formatAgo(track.lastCheckedAt, now)} by ${checker.name}`] : []),
   ];
   return (
     <View style={styles.header}>

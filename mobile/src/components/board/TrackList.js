@@ -30,6 +30,7 @@ const SpotRow = memo(function SpotRow({ track, spotIds, columns, last, wide, now
         position: spot.position,
         label: spot.label,
         outOfService: spot.outOfService,
+        planned: records.get('railcars', records.by('tasks', 'spotId', spot.id)[0]?.linkId)?.carNumber,
         flagged: flagsOn(records, track.id).length > 0,
         lowEnd: spot.position === 1 && endOf(track, 'low'),
         highEnd: spot.position === track.spotCount && endOf(track, 'high'),

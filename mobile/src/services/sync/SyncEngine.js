@@ -83,9 +83,9 @@ export class SyncEngine {
   }
 
   /** Queues a refused action again, with the time that it really happened. */
-  async retry(key) {
+  async retry(key, changes) {
     const { name, input } = this.queue.find((entry) => entry.key === key);
-    await this.perform(ACTIONS[name], input);
+    await this.perform(ACTIONS[name], { ...input, ...changes });
     await this.dismiss(key);
   }
 
