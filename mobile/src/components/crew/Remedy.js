@@ -9,22 +9,23 @@ const look = { variant: 'secondary', small: true };
 
 function AnotherSpot({ entry, engine }) {
   const [choosing, setChoosing] = useState(false);
+  const [move] = entry.input.moves;
   const options = useRecords(
     (records) => {
-      const { yardId } = records.get('tracks', records.get('spots', entry.input.id).trackId);
+      const { yardId } = records.get('tracks', records.get('spots', move.spotId).trackId);
       return tracksOf(records, yardId)
         .flatMap((track) => spotsOf(records, track))
         .filter((spot) => !spot.outOfService && !carOn(records, spot.id))
         .map(({ id }) => ({ value: id, label: spotName(records, id) }));
     },
-    [entry],
+    [move],
   );
 
   function place(spotId) {
     setChoosing(false);
     // A new car keeps its id, so that its waiting photos still find it.
-    const newRailcarId = entry.carsMade?.[entry.input.carNumber];
-    engine.retry(entry.key, { id: spotId, newRailcarId }).catch(toast.error);
+    const newRailcarId = entry.carsMade?.[move.carNumber];
+    engine.retry(entry.key, { moves: [{ ...move, spotId, newRailcarId }] }).catch(toast.error);
   }
   return (
     <>
@@ -55,6 +56,6 @@ function ReviewWalk({ entry, engine }) {
 export function Remedy(props) {
   const { entry, engine } = props;
   if (entry.name === 'checkTrack') return <ReviewWalk {...props} />;
-  if (entry.name === 'placeCar' && entry.error.code === 'spot_taken') return <AnotherSpot {...props} />;
+  if (entry.input.moves?.length === 1 && entry.error.code === 'spot_taken') return <AnotherSpot {...props} />;
   return <Button title="Try again" {...look} onPress={() => engine.retry(entry.key)} />;
 }
