@@ -2,10 +2,8 @@ import fs from 'node:fs';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { notFound } from '../domain/errors.js';
 import { registerRoutes } from './api/index.js';
 import { requirePermission } from './api/toolkit.js';
@@ -15,6 +13,7 @@ import { sendError } from './core/errors.js';
 import { addHeaders } from './core/http/headers.js';
 import { addLimits, BODY_BYTES, REQUEST_MS, UPLOAD } from './core/http/limits.js';
 import { loggingOptions, logRequests } from './core/http/logging.js';
+import { describeRoutes } from './core/http/openapi.js';
 import { serveWebApp } from './core/http/webApp.js';
 import { createLedger } from './core/ledger/index.js';
 import { createLive } from './core/live.js';
@@ -23,11 +22,6 @@ import { createTokens } from './core/tokens.js';
 import { useZodShapes } from './core/validation.js';
 import { liveSessions } from './crud/sessions.js';
 import { createOutbox } from './services/outbox.js';
-
-const openapi = {
-  info: { title: 'Transload Yard API', version: '1' },
-  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-};
 
 async function addCore(app, settings) {
   fs.mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
@@ -89,7 +83,7 @@ export async function buildApp(settings, extend) {
     globalDecompression: false,
   });
   await addLimits(app, settings);
-  await app.register(swagger, { openapi, transform: jsonSchemaTransform });
+  await describeRoutes(app);
   await extend?.(app);
   await serveWebApp(app);
   await registerRoutes(app);

@@ -97,6 +97,7 @@ export default function carListRoutes(api, app) {
       permission: 'railDesk.manage',
       summary: 'Import a CSV, XLSX or text list of cars from the multipart field `file`; `dryRun` only previews',
       query: importQuery,
+      form: z.object({}),
       reply: importReply,
       async prepare(request, { dateOrder, sheet, mapping: chosen }) {
         const bytes = await uploadedBytes(request);

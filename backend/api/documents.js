@@ -1,7 +1,9 @@
 import fs from 'node:fs/promises';
-import { invalid, RuleError } from '../../domain/errors.js';
+import { z } from 'zod';
+import { invalid } from '../../domain/errors.js';
 import { DOCUMENT_KINDS, DOCUMENT_LIMIT, MAX_DOCUMENT_BYTES } from '../../domain/goods/vocabulary.js';
 import { choice, text } from '../../domain/shapes.js';
+import { receiveUpload } from '../core/http/upload.js';
 import { unpaged } from '../core/paging.js';
 import { needRow, rowsOf } from '../crud/records.js';
 import { pageShape, recordShape } from '../schemas/common.js';
@@ -14,11 +16,11 @@ export default function documentRoutes(api, { db, settings }) {
   const withUrl = (row) => ({ ...row, fileUrl: `${settings.publicUrl}/documents/${row.id}/file` });
 
   async function receive(request, { id: shipmentId, kind }) {
-    const part = request.isMultipart() && (await request.file({ limits: { fileSize: MAX_DOCUMENT_BYTES } }));
-    if (!part) throw invalid('Send the file as a multipart form', 'file');
-    const bytes = await part.toBuffer();
-    if (part.file.truncated) throw new RuleError('too_large', DOCUMENT_LIMIT);
-    const name = text(255).safeParse(part.filename).data;
+    const { bytes, filename } = await receiveUpload(request, {
+      maxBytes: MAX_DOCUMENT_BYTES,
+      tooLarge: DOCUMENT_LIMIT,
+    });
+    const name = text(255).safeParse(filename).data;
     if (!name) throw invalid('Give the file a name of up to 255 characters', 'file');
     const { companyId } = request.caller;
     await needRow(db, companyId, 'shipments', shipmentId);
@@ -34,6 +36,7 @@ export default function documentRoutes(api, { db, settings }) {
       permission,
       summary: `Upload a document as the multipart \`file\`. ${DOCUMENT_LIMIT}`,
       status: 201,
+      form: z.object({}),
       query: { kind: choice(DOCUMENT_KINDS).default('other') },
       reply: document,
       prepare: receive,

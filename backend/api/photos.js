@@ -2,8 +2,9 @@ import fs from 'node:fs/promises';
 import { z } from 'zod';
 import { MAX_PHOTO_BYTES, PHOTO_OWNERS } from '../../domain/crew/photos.js';
 import { mayWorkOn } from '../../domain/crew/tasks.js';
-import { forbidden, invalid, invalidFields, RuleError } from '../../domain/errors.js';
+import { forbidden } from '../../domain/errors.js';
 import { choice, id, instant, optional } from '../../domain/shapes.js';
+import { receiveUpload } from '../core/http/upload.js';
 import { pageOf } from '../core/paging.js';
 import { matching, needRow, rowsOf } from '../crud/records.js';
 import { pageQuery, pageShape, queryFlag, recordShape } from '../schemas/common.js';
@@ -16,19 +17,13 @@ export default function photoRoutes(api, { db, settings }) {
   const withUrl = (row) => ({ ...row, url: `${settings.publicUrl}/photos/${row.id}/file` });
 
   async function receive(request) {
-    const part = request.isMultipart() && (await request.file({ limits: { fileSize: MAX_PHOTO_BYTES, fields: 10 } }));
-    if (!part) throw invalid('Send ownerType, ownerId and then file, as a multipart form', 'file');
-    const bytes = await part.toBuffer();
-    if (part.file.truncated) throw new RuleError('too_large', 'A photo may be up to 15 MB');
-    const parsed = form.safeParse(
-      Object.fromEntries(Object.entries(part.fields).map(([name, { value }]) => [name, value])),
-    );
-    if (!parsed.success) throw invalidFields(parsed.error.issues);
+    const limit = { maxBytes: MAX_PHOTO_BYTES, tooLarge: 'A photo may be up to 15 MB' };
+    const { fields: given, bytes } = await receiveUpload(request, limit);
     const { companyId, userId, role } = request.caller;
-    const { ownerType, ownerId } = parsed.data;
+    const { ownerType, ownerId } = given;
     const owner = await needRow(db, companyId, PHOTO_OWNERS[ownerType], ownerId);
     if (ownerType === 'task' && !mayWorkOn({ id: userId, role }, owner)) throw forbidden();
-    const fields = { ...parsed.data, ...(await storePhoto(settings.dataDir, companyId, bytes)) };
+    const fields = { ...given, ...(await storePhoto(settings.dataDir, companyId, bytes)) };
     return { fields, fingerprint: fields };
   }
 
@@ -39,6 +34,7 @@ export default function photoRoutes(api, { db, settings }) {
       permission: 'photos.add',
       summary: 'Upload a photo of up to 15 MB: multipart ownerType, ownerId, takenAt?, then file',
       status: 201,
+      form,
       reply: photo,
       prepare: receive,
     },

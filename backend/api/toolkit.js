@@ -39,8 +39,11 @@ export function createToolkit(app, tag) {
     if (permission !== SIGNED_IN && !can(request.caller.role, permission)) throw forbidden();
   };
 
-  /** Any route. `handler(request, reply)` finds `request.caller`, and its validated params, query and body. */
-  function route(method, path, { permission, summary, query, body, reply, status = 200, options }, handler) {
+  /**
+   * Any route. `handler(request, reply)` finds `request.caller`, and its validated params, query and body.
+   * An upload gives `form`, the shape of the fields before its `file`, in place of `body`.
+   */
+  function route(method, path, { permission, summary, query, body, form, reply, status = 200, options }, handler) {
     const parts = { params: pathShape(path), querystring: query && z.object(query), body };
     const schema = {
       summary,
@@ -50,13 +53,13 @@ export function createToolkit(app, tag) {
       ...Object.fromEntries(Object.entries(parts).filter(([, shape]) => shape)),
       ...options?.schema,
     };
-    app.routeTable.push({ method, path, permission, ...parts });
+    app.routeTable.push({ method, path, permission, form, ...parts });
     app.route({
       ...options,
       method,
       url: path,
       schema,
-      config: { ...options?.config, permission },
+      config: { ...options?.config, permission, form },
       onRequest: permission === ANYONE ? [] : [guard(permission)],
       handler: (request, response) => handler(request, response.code(status)),
     });

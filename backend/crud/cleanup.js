@@ -4,7 +4,7 @@ import { DAY, toInstant } from '../../domain/calendar.js';
 export const KEY_DAYS = 90;
 
 // Tables whose rows mean nothing after their `expiresAt`.
-const EXPIRING = ['sessions', 'attempts', 'invitations'];
+const EXPIRING = ['sessions', 'attempts', 'invitations', 'oneTimeTokens'];
 const WRITES_A_STEP = 500;
 
 /** Drops the stored replies of old writes and keeps the writes, which are the history. Gives how far it got. */

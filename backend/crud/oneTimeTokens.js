@@ -6,7 +6,6 @@ const now = () => toInstant(Date.now());
 /** A token that works once, for an hour, and only for `purpose`. */
 export async function issueToken({ db, secrets }, purpose, accountId) {
   const token = randomToken();
-  await db.deleteFrom('oneTimeTokens').where('expiresAt', '<=', now()).execute();
   await db
     .insertInto('oneTimeTokens')
     .values({ tokenHash: secrets.digest(purpose, token), accountId, expiresAt: toInstant(Date.now() + HOUR) })

@@ -9,7 +9,13 @@ const testsIn = (folder) =>
     .map((name) => `${folder}/${name}`);
 
 const nodeTests = (files, folder) =>
-  node('--test', '--test-reporter=spec', '--test-concurrency=2', ...(files.length ? files : testsIn(folder)));
+  node(
+    '--test',
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
+    '--test-reporter=spec',
+    '--test-concurrency=2',
+    ...(files.length ? files : testsIn(folder)),
+  );
 
 const inApp = (...args) => npm('--prefix', inRoot('mobile'), 'run', '--silent', ...args);
 
@@ -52,6 +58,15 @@ export const STAGES = [
     onRequest: true,
     setUp: installAppPackages,
     run: (exec) => exec(inApp('check:native'), EXPO_ENV),
+  },
+  {
+    name: 'package',
+    folder: 'scripts/tests',
+    onRequest: true,
+    setUp: buildWebApp,
+    run(exec, files) {
+      return exec(nodeTests(files, this.folder));
+    },
   },
   {
     name: 'components',

@@ -20,8 +20,8 @@ export function deviceStorage(values = new Map()) {
  * The app's real sync engine for `person`, on a network that the test steers. `device.fault(request)` may give
  * "lose request", "lose reply" or a status to answer with.
  */
-export async function openDevice(person, storage = deviceStorage()) {
-  const device = { storage, online: true, fault: () => null };
+export async function openDevice(person, storage = deviceStorage(), { online = true } = {}) {
+  const device = { storage, online, fault: () => null };
 
   async function send({ method, url, params = {}, data, headers }) {
     const fault = device.online ? device.fault({ method, url }) : 'lose request';
