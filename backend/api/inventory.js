@@ -2,7 +2,7 @@ import * as locationActions from '../../domain/actions/locations.js';
 import * as stockActions from '../../domain/actions/stock.js';
 import { localDate } from '../../domain/calendar.js';
 import { id, optional, text } from '../../domain/shapes.js';
-import { listItems, listMovements, stockOnHand } from '../crud/goods.js';
+import { listItems, listMovements, stockOnHand, stockTotals } from '../crud/goods.js';
 import { needRow } from '../crud/records.js';
 import { pageQuery, pageShape, queryFlag, recordShape } from '../schemas/common.js';
 import { CSV_CONTENT_TYPE, toCsv } from '../services/csv.js';
@@ -40,6 +40,7 @@ export default function inventoryRoutes(api) {
       return toCsv(stockColumns(timezone), rows);
     },
   );
+  api.read('/customers/:id/stock', { summary: "A customer's stock on hand in all yards, by commodity" }, stockTotals);
   api.read('/inventory/:id', { summary: 'One item, open or closed', reply: item }, ({ db, companyId }, input) =>
     needRow(db, companyId, 'items', input.id),
   );

@@ -1,3 +1,4 @@
+import { sum, toQuantity } from '../../domain/decimal.js';
 import { IN_PLAY } from '../core/ledger/rows.js';
 import { contains, pageOf, unpaged } from '../core/paging.js';
 import { matching, needRow, rowsOf } from './records.js';
@@ -85,4 +86,17 @@ export function stockOnHand({ db, companyId }, { yardId, customerId }) {
     .orderBy('commodity')
     .orderBy('receivedAt')
     .execute();
+}
+
+export async function stockTotals(context, { id: customerId }) {
+  await needRow(context.db, context.companyId, 'customers', customerId);
+  const totals = new Map();
+  for (const { commodity, unit, quantity } of await stockOnHand(context, { customerId })) {
+    totals.set(commodity, {
+      commodity,
+      unit,
+      quantity: toQuantity(sum([quantity, totals.get(commodity)?.quantity ?? 0])),
+    });
+  }
+  return unpaged([...totals.values()]);
 }

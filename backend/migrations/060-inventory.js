@@ -53,5 +53,6 @@ export async function up(schema) {
   await schema.companyIndex('items', ['locationId', 'inPlay']);
   await schema.companyIndex('items', ['customerId', 'inPlay']);
   await schema.companyIndex('items', ['inPlay', 'receivedAt', 'id']);
+  await schema.companyIndex('items', ['inPlay', 'version']);
   await schema.companyIndex('movements', ['rootItemId']);
 }

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { moveGoods, receiveGoods } from '../../domain/actions/stock.js';
 import { sum } from '../../domain/decimal.js';
 import { assertRefusal, createCompany, hoursAgo } from './support/company.js';
+import { openDevice } from './support/device.js';
 import { useServer } from './support/server.js';
 
 const server = useServer();
@@ -229,4 +231,27 @@ test('under concurrent writers, stock is never negative and always equals its mo
     }
   }
   await fc.assert(fc.asyncProperty(rounds, check), { seed: 5, numRuns: 12 });
+});
+
+test('without signal, goods are moved before their receipt is sent, and two crew cannot receive the same goods', async (t) => {
+  const { admin, addUser, locations, shipment, onLine, quantities } = await goodsYard();
+  const inbound = await shipment('inbound', 20);
+  const devices = [await openDevice(await addUser('crew')), await openDevice(await addUser('crew'))];
+  for (const device of devices) {
+    t.after(() => device.engine.close());
+    device.online = false;
+    const { result } = await device.engine.perform(receiveGoods, onLine(inbound, 20));
+    await device.engine.perform(moveGoods, { itemId: result.item.id, toLocationId: locations[1].id, quantity: 8 });
+    await device.engine.sync();
+  }
+  for (const device of devices) {
+    device.online = true;
+    await Promise.all([device.engine.sync(), device.engine.sync()]);
+  }
+  assert.deepEqual(await quantities(), ['12', '8']);
+  assert.deepEqual(
+    devices.map(({ engine }) => engine.queue.filter((entry) => entry.error).length),
+    [0, 2],
+  );
+  assert.equal((await admin.get(`/customers/${inbound.customerId}/stock`)).items[0].quantity, '20');
 });

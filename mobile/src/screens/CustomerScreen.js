@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { ContactsCard } from '../components/customers/ContactsCard';
 import { ContractsSection } from '../components/customers/ContractsSection';
 import { CustomerSheet } from '../components/customers/CustomerSheet';
+import { CustomerChecklist } from '../components/goods/Checklists';
+import { StockCard } from '../components/goods/StockCard';
 import { ActionRow, Button, Card, Columns, confirm, Facts, PendingBadge, Screen, Stack } from '../components/kit';
 import { perform, useCan, useRecords, withPending } from '../hooks/data';
 
@@ -38,9 +40,11 @@ export default function CustomerScreen({ navigation, route }) {
             />
           </Card>
           <ContactsCard customer={customer} mayManage={mayManage} />
+          <CustomerChecklist customer={customer} mayManage={mayManage} />
         </Stack>
         <Stack gap="lg">
           <ContractsSection customerId={id} mayManage={mayManage} />
+          <StockCard customer={customer} />
           <ActionRow
             icon="receipt-outline"
             title="Invoices"
