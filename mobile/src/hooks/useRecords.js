@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { can } from '@domain/permissions.js';
 import { useSession } from '../context/sessionStore';
 import { useSyncStore } from '../context/syncStore';
-import { useYardChoice } from '../context/yardStore';
+import { chooseYard, useYardChoice } from '../context/yardStore';
 
 /** `select(records)`, run again when the records or `deps` change; without `deps`, also when `select` is new. */
 export function useRecords(select, deps = [select]) {
@@ -30,5 +30,10 @@ export function useYards() {
 export function useYard() {
   const yards = useYards();
   const yardId = useYardChoice((state) => state.yardId);
-  return yards.find((yard) => yard.id === yardId) ?? yards[0];
+  const yard = yards.find(({ id }) => id === yardId) ?? yards[0];
+  // Keeping the default stops a new yard that sorts first from taking over the screen.
+  useEffect(() => {
+    if (!yardId) chooseYard(yard.id);
+  }, [yard.id, yardId]);
+  return yard;
 }

@@ -35,12 +35,14 @@ function RoleTabs({ role }) {
   );
 }
 
-/** The nearest screen in the history that has a menu entry. */
+/** The menu entry that the screen's address lies under, or else the nearest one in the history. */
 function currentMenuName() {
   const names = (navigationRef.getRootState()?.routes ?? []).map(
     ({ name, state }) => state?.routes[state.index ?? 0].name ?? name,
   );
-  return names.findLast((name) => routeNamed(name)?.menu);
+  const entryOver = (name) =>
+    routesFor('ready').findLast(({ menu, path }) => menu && `${routeNamed(name)?.path}/`.startsWith(`${path}/`));
+  return names.map((name) => (routeNamed(name)?.menu ? name : entryOver(name)?.name)).findLast(Boolean);
 }
 
 function SessionNavigator({ status, user, awaited, lastStatus }) {

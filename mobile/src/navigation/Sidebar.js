@@ -5,6 +5,7 @@ import { ROLES } from '@domain/permissions.js';
 import { Logo } from '../components/Logo';
 import { Badge, Icon, IconButton, Row, Text, Touchable } from '../components/kit';
 import { colors, layout, radius, space, touch } from '../constants/theme';
+import { routeNamed } from './links';
 import { menuFor, useMenuBadge } from './menu';
 
 function Entry({ route, current, collapsed, onOpen }) {
@@ -35,6 +36,7 @@ function Entry({ route, current, collapsed, onOpen }) {
 export function Sidebar({ user, currentName, onOpen }) {
   const [collapsed, setCollapsed] = useState(false);
   const { top, bottom } = useSafeAreaInsets();
+  const settings = routeNamed('Settings');
   const width = collapsed ? layout.sidebarCollapsed : layout.sidebar;
   return (
     <View
@@ -51,7 +53,7 @@ export function Sidebar({ user, currentName, onOpen }) {
         )}
       </Row>
       <ScrollView contentContainerStyle={styles.groups}>
-        {menuFor(user.role).map((group) => (
+        {menuFor(user.role, { except: (route) => route === settings }).map((group) => (
           <View key={group.title}>
             {collapsed ? null : (
               <Text variant="pill" color={colors.onBrandMuted} style={styles.groupTitle}>
@@ -64,7 +66,8 @@ export function Sidebar({ user, currentName, onOpen }) {
           </View>
         ))}
       </ScrollView>
-      <Row style={styles.account}>
+      {/* The list can outgrow the window, and Settings holds Sign out. */}
+      <Row wrap style={styles.account}>
         {collapsed ? null : (
           <View style={styles.fill}>
             <Text variant="strong" color={colors.onBrand} numberOfLines={1}>
@@ -75,6 +78,12 @@ export function Sidebar({ user, currentName, onOpen }) {
             </Text>
           </View>
         )}
+        <IconButton
+          variant={currentName === settings.name ? 'secondary' : 'onBrand'}
+          icon="settings-outline"
+          label={settings.title}
+          onPress={() => onOpen(settings.name)}
+        />
         <IconButton
           variant="onBrand"
           icon={collapsed ? 'chevron-forward' : 'chevron-back'}

@@ -47,8 +47,8 @@ export default function YardFormScreen({ navigation, route }) {
       <Card>
         <TextField name="name" label="Yard name" autoCapitalize="words" />
         <FormRow>
-          <DecimalField name="lat" label="Latitude" optional signed placeholder="41.8781" />
-          <DecimalField name="lng" label="Longitude" optional signed placeholder="-87.6298" />
+          <DecimalField name="lat" label="Latitude" optional signed hint="Degrees, like 41.8781" />
+          <DecimalField name="lng" label="Longitude" optional signed hint="West is negative, like -87.6298" />
         </FormRow>
       </Card>
       <Card title="Railroad service">

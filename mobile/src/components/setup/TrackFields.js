@@ -5,7 +5,7 @@ import { ChipsField, FormRow, IntegerField, TextField } from '../kit';
 export function TrackFields() {
   return (
     <>
-      <TextField name="name" label="Track name" placeholder="Track 1" autoCapitalize="words" />
+      <TextField name="name" label="Track name" autoCapitalize="words" />
       <FormRow>
         <IntegerField name="spotCount" label="Number of spots" hint={`1 to ${MAX_SPOTS}; a spot holds one car`} />
         <IntegerField name="lengthFeet" label="Length" suffix="ft" optional hint="Warns when cars will not fit" />

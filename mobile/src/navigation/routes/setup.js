@@ -33,7 +33,7 @@ export default [
   },
   {
     name: 'YardForm',
-    path: 'setup/yard/:id?',
+    path: 'setup/yards/edit/:id?',
     title: 'Yard',
     permission,
     load: () => import('../../screens/YardFormScreen'),
