@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROLES } from '@domain/permissions.js';
@@ -37,6 +37,12 @@ export function Sidebar({ user, currentName, onOpen }) {
   const [collapsed, setCollapsed] = useState(false);
   const { top, bottom } = useSafeAreaInsets();
   const settings = routeNamed('Settings');
+  const groups = menuFor(user.role, { except: (route) => route === settings });
+  const list = useRef(null);
+  const inLastGroup = groups.at(-1).routes.some((route) => route.name === currentName);
+  useEffect(() => {
+    if (inLastGroup) list.current.scrollToEnd({ animated: false });
+  }, [inLastGroup]);
   const width = collapsed ? layout.sidebarCollapsed : layout.sidebar;
   return (
     <View
@@ -52,8 +58,8 @@ export function Sidebar({ user, currentName, onOpen }) {
           </Text>
         )}
       </Row>
-      <ScrollView contentContainerStyle={styles.groups}>
-        {menuFor(user.role, { except: (route) => route === settings }).map((group) => (
+      <ScrollView ref={list} contentContainerStyle={styles.groups}>
+        {groups.map((group) => (
           <View key={group.title}>
             {collapsed ? null : (
               <Text variant="pill" color={colors.onBrandMuted} style={styles.groupTitle}>

@@ -11,7 +11,7 @@ function greetingAt(hour) {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-const notDailyWork = (route) => route.name === 'Home' || route.menu.group === 'setup';
+const hasNoTile = (route) => ['Home', 'Settings'].includes(route.name);
 
 export default function HomeScreen() {
   const user = useUser();
@@ -22,7 +22,7 @@ export default function HomeScreen() {
       {HOME_SECTIONS.map((HomeSection, index) => (
         <HomeSection key={index} />
       ))}
-      <MenuTiles title="Go to" groups={menuFor(user.role, { except: notDailyWork })} />
+      <MenuTiles title="Go to" groups={menuFor(user.role, { except: hasNoTile })} />
     </Screen>
   );
 }
