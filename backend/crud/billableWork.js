@@ -27,9 +27,12 @@ function findersFor(db, { companyId, customerId }) {
   const ofCustomer = (table) =>
     db.selectFrom(table).where(`${table}.companyId`, '=', companyId).where(`${table}.customerId`, '=', customerId);
 
+  // An id is unique only within its company.
+  const sameRecord = (table, column) => (join) =>
+    join.on(`${table}.companyId`, '=', companyId).onRef(`${table}.id`, '=', `movements.${column}`);
   const handled = ofCustomer('movements')
-    .innerJoin('shipments', 'shipments.id', 'movements.shipmentId')
-    .leftJoin('railcars', 'railcars.id', 'movements.railcarId')
+    .innerJoin('shipments', sameRecord('shipments', 'shipmentId'))
+    .leftJoin('railcars', sameRecord('railcars', 'railcarId'))
     .where('movements.kind', 'in', HANDLING_MOVEMENTS)
     .select(['shipmentLineId', 'movements.commodityId', 'movements.kind', 'quantity', 'at', 'reference', 'carNumber']);
   const items = ofCustomer('items').select(['rootItemId', 'commodityId', 'lot', 'receivedAt', 'shippedAt', 'direct']);

@@ -7,7 +7,16 @@ import { InvoiceLines, InvoiceTotals } from '../components/billing/InvoiceLines'
 import { kindsText } from '../components/billing/invoiceText';
 import { InvoicePush } from '../components/connections/InvoicePush';
 import { Button, Card, confirm, Facts, PendingBadge, Pill, Row, Screen } from '../components/kit';
-import { perform, useCan, useCompany, useRecord, useRecords, useServerQuery, withPending } from '../hooks/data';
+import {
+  perform,
+  performAndWait,
+  useCan,
+  useCompany,
+  useRecord,
+  useRecords,
+  useServerQuery,
+  withPending,
+} from '../hooks/data';
 import { formatDateTime, formatMoney } from '../utils/format';
 
 const AWAITING_LINES = {
@@ -56,7 +65,7 @@ export default function InvoiceScreen({ navigation, route }) {
   async function finalize() {
     const title = invoice.total ? `Finalize for ${formatMoney(invoice.total)}?` : 'Finalize this invoice?';
     const message = 'It takes the next invoice number, and can no longer be changed or deleted.';
-    if (await confirm({ title, message, confirmLabel: 'Finalize' })) await perform(finalizeInvoice, { id });
+    if (await confirm({ title, message, confirmLabel: 'Finalize' })) await performAndWait(finalizeInvoice, { id });
   }
 
   async function remove() {
