@@ -1,8 +1,6 @@
 import { HOUR, toInstant } from '../../domain/calendar.js';
 import { randomToken } from '../core/secrets.js';
 
-const now = () => toInstant(Date.now());
-
 /** A token that works once, for an hour, and only for `purpose`. */
 export async function issueToken({ db, secrets }, purpose, accountId) {
   const token = randomToken();
@@ -18,7 +16,7 @@ export async function spendToken({ db, secrets }, purpose, token) {
   const spent = await db
     .deleteFrom('oneTimeTokens')
     .where('tokenHash', '=', secrets.digest(purpose, token))
-    .where('expiresAt', '>', now())
+    .where('expiresAt', '>', toInstant(Date.now()))
     .returning('accountId')
     .executeTakeFirst();
   return spent?.accountId;

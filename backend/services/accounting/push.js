@@ -86,7 +86,7 @@ export function createPushes(app, connections) {
           : `The total in QuickBooks is ${total}, not ${invoice.total}. It may have added tax.`;
       return { accountingId: id, syncedAt: new Date().toISOString(), syncError: null, syncWarning };
     } catch (err) {
-      log.warn({ err, invoiceId: invoice.id }, 'invoice not pushed');
+      log.warn({ err, invoiceId: invoice.id, traceId: err.traceId }, 'invoice not pushed');
       if (err.outcome === 'reconnect') await connections.noteAccess(connection, err);
       return { syncError: reasonFor(err) };
     }

@@ -1,6 +1,7 @@
 import { pushInvoice } from '@domain/actions/accounting';
 import { useNavigation } from '@react-navigation/native';
-import { perform, useCan } from '../../hooks/data';
+import { perform, useCan, useServerQuery } from '../../hooks/data';
+import { formatDateTime } from '../../utils/format';
 import { Banner, Button, Card, Facts, Row, Stack, Text } from '../kit';
 
 function NextStep({ invoice, company }) {
@@ -35,7 +36,12 @@ function PushState({ invoice, company }) {
   if (invoice.accountingId) {
     return (
       <>
-        <Facts facts={[{ label: 'QuickBooks id', value: invoice.accountingId }]} />
+        <Facts
+          facts={[
+            { label: 'Pushed', value: formatDateTime(invoice.syncedAt) },
+            { label: 'QuickBooks id', value: invoice.accountingId },
+          ]}
+        />
         {invoice.syncWarning ? <Banner tone="amber" message={invoice.syncWarning} /> : null}
       </>
     );
@@ -59,11 +65,15 @@ function PushState({ invoice, company }) {
 }
 
 export function InvoicePush({ invoice, company }) {
+  const { data } = useServerQuery('/accounting', { enabled: company.accountingConnected });
   if (!invoice.finalizedAt) return null;
   return (
     <Card title="Accounting">
       <Stack>
         <PushState invoice={invoice} company={company} />
+        {data?.isStandIn ? (
+          <Text variant="secondary">This QuickBooks is a local stand-in. Nothing is sent to Intuit.</Text>
+        ) : null}
       </Stack>
     </Card>
   );
