@@ -3,6 +3,7 @@ import { cancelTask, completeTask, deleteTask, startTask } from '@domain/actions
 import { mayWorkOn, TASK_TYPES } from '@domain/crew/tasks.js';
 import { PhotoStrip } from '../components/crew/PhotoStrip';
 import { assigneeName, carText, taskPills } from '../components/crew/TaskCard';
+import { TaskWork } from '../components/crew/TaskWork';
 import { Button, Card, confirm, ListCard, MultilineField, Row, Screen } from '../components/kit';
 import { perform, useCan, useNow, usePending, useRecord, useRecords, useUser } from '../hooks/data';
 import { formatDateTime } from '../utils/format';
@@ -81,6 +82,7 @@ export default function TaskScreen({ navigation, route }) {
   return (
     <Screen width="form" footer={footer}>
       <Summary task={task} navigation={navigation} />
+      {workable && <TaskWork task={task} />}
       <PhotoStrip ownerType="task" ownerId={id} locked={!mayWorkOn(user, task)} />
       {workable && (
         <Card>
