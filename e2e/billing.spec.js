@@ -1,6 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { at, newAccount } from '../backend/tests/support/billing.js';
+import { createCompany } from '../backend/tests/support/company.js';
+import { startServer } from '../backend/tests/support/server.js';
+import { startSmtpServer } from '../backend/tests/support/smtp.js';
 import { expect, goOffline, goOnline, test } from './support/index.js';
+
+const mailTest = test.extend({
+  async mail({}, use) {
+    const smtp = await startSmtpServer();
+    const server = await startServer({ env: smtp.env });
+    await use({ smtp, company: await createCompany(server) });
+    await server.stop();
+    await smtp.close();
+  },
+});
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
@@ -65,6 +78,8 @@ for (const screen of ['phone', 'desk']) {
     const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share PDF').click()]);
     expect(download.suggestedFilename()).toBe('INV-00001.pdf');
     expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+    await button(page, 'Email').click();
+    await expect(shown(page, 'Send it from your own mail?')).toBeVisible();
     await page.goto('invoices');
     await expect(shown(page, 'INV-00001')).toBeVisible();
   });
@@ -117,4 +132,21 @@ test('a draft saved without signal is worked out later, and a missing rate stops
   await expect(shown(page, 'Waiting for the server')).toBeVisible();
   await goOnline(page);
   await expect(shown(page, '$100.00')).toBeVisible();
+});
+
+mailTest('a refused e-mail shows why, and the next one marks the invoice as sent', async ({ mail, openApp }) => {
+  const account = await newAccount(mail.company);
+  const { id } = await account.issue(['2026-01-01', '2026-01-31']);
+  mail.smtp.refuse('nobody@example.com');
+  const page = await openApp(mail.company.admin, { path: `invoices/${id}` });
+  async function sendTo(address) {
+    await button(page, 'Email').click();
+    await page.getByLabel('To', { exact: true }).fill(address);
+    await button(page, 'Send').click();
+  }
+  await sendTo('nobody@example.com');
+  await expect(page.getByText(/No such mailbox/)).toBeVisible();
+  await sendTo('payables@example.com');
+  await expect(shown(page, 'Sent')).toBeVisible();
+  expect((await mail.smtp.messageTo('payables@example.com')).attachments[0].filename).toBe('INV-00001.pdf');
 });

@@ -2,6 +2,7 @@ import { changedSpans, coverageOf } from '../../domain/billing/contractTerms.js'
 import { HANDLING_MOVEMENTS } from '../../domain/billing/handling.js';
 import { instantsAround, overlap, periodSpan } from '../../domain/billing/spans.js';
 import { latest, localDate } from '../../domain/calendar.js';
+import { sameCompany } from './records.js';
 
 // These queries may find a little too much: the calculation itself decides what falls in a period.
 
@@ -27,12 +28,9 @@ function findersFor(db, { companyId, customerId }) {
   const ofCustomer = (table) =>
     db.selectFrom(table).where(`${table}.companyId`, '=', companyId).where(`${table}.customerId`, '=', customerId);
 
-  // An id is unique only within its company.
-  const sameRecord = (table, column) => (join) =>
-    join.on(`${table}.companyId`, '=', companyId).onRef(`${table}.id`, '=', `movements.${column}`);
   const handled = ofCustomer('movements')
-    .innerJoin('shipments', sameRecord('shipments', 'shipmentId'))
-    .leftJoin('railcars', sameRecord('railcars', 'railcarId'))
+    .innerJoin('shipments', sameCompany('shipments', 'movements.shipmentId', companyId))
+    .leftJoin('railcars', sameCompany('railcars', 'movements.railcarId', companyId))
     .where('movements.kind', 'in', HANDLING_MOVEMENTS)
     .select(['shipmentLineId', 'movements.commodityId', 'movements.kind', 'quantity', 'at', 'reference', 'carNumber']);
   const items = ofCustomer('items').select(['rootItemId', 'commodityId', 'lot', 'receivedAt', 'shippedAt', 'direct']);

@@ -1,13 +1,10 @@
 import { sum, toQuantity } from '../../domain/decimal.js';
 import { IN_PLAY } from '../core/ledger/rows.js';
 import { contains, pageOf, unpaged } from '../core/paging.js';
-import { matching, needRow, rowsOf } from './records.js';
+import { matching, needRow, rowsOf, sameCompany } from './records.js';
 
 const idsNamed = (db, companyId, table, column, text) =>
   db.selectFrom(table).select('id').where('companyId', '=', companyId).where(contains(column, text));
-
-const sameCompany = (table, column, companyId) => (join) =>
-  join.onRef(`${table}.id`, '=', column).on(`${table}.companyId`, '=', companyId);
 
 export async function listShipments({ db, companyId }, { cursor, limit, q, ...filters }) {
   let query = matching(rowsOf(db, companyId, 'shipments'), filters);

@@ -17,3 +17,7 @@ export const matching = (query, filters) =>
     (narrowed, [column, value]) => (value == null ? narrowed : narrowed.where(column, '=', value)),
     query,
   );
+
+/** A join condition. An id is unique only within its company. */
+export const sameCompany = (table, column, companyId) => (join) =>
+  join.onRef(`${table}.id`, '=', column).on(`${table}.companyId`, '=', companyId);

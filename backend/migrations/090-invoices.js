@@ -50,6 +50,8 @@ export async function up(schema, db) {
   // What backend/crud/billableWork.js looks up.
   await schema.companyIndex('movements', ['customerId', 'at']);
   await schema.companyIndex('movements', ['customerId', 'version']);
+  await schema.companyIndex('movements', ['customerId', 'shipmentLineId']);
+  await schema.companyIndex('items', ['customerId', 'rootItemId']);
   await schema.companyIndex('items', ['customerId', 'shippedAt']);
   await schema.companyIndex('railcars', ['billedCustomerId', 'releasedAt']);
   await schema.companyIndex('railcars', ['billedCustomerId', 'arrivedAt']);

@@ -78,7 +78,9 @@ export default function InvoiceScreen({ navigation, route }) {
   const header = (
     <>
       <Summary invoice={invoice} customer={customer}>
-        {loaded ? <InvoiceDelivery invoice={{ ...loaded, mail: invoice.mail }} {...{ company, customer }} /> : null}
+        {loaded ? (
+          <InvoiceDelivery invoice={{ ...loaded, ...invoice, lines: loaded.lines }} {...{ company, customer }} />
+        ) : null}
       </Summary>
       <MailBanner mail={invoice.mail} />
       <InvoicePush invoice={invoice} company={company} />
