@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { serverNow } from './syncStore';
 
 /**
  * `held` is the cars picked up, as they were seen then, so that a move says where each was seen. While `selecting`, a tap
@@ -14,6 +15,9 @@ export const closeSheet = () => useBoard.setState({ sheet: null });
 export const setTime = (at) => useBoard.setState({ at });
 export const hold = (held) => useBoard.setState({ held, selecting: false, sheet: null });
 export const select = (held) => useBoard.setState({ held, selecting: true, sheet: null });
+
+/** Not the screen's ticking clock, which may be older than a flag just raised. */
+export const timeOfWrite = (at) => at || serverNow();
 
 export function toggleHeld(car) {
   const { held } = useBoard.getState();

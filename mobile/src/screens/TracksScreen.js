@@ -19,7 +19,7 @@ import { formatAgo } from '../utils/format';
 const NO_TRACKS = {
   icon: 'git-commit-outline',
   title: 'No tracks yet',
-  message: 'The board appears once an Admin has added a yard and its tracks.',
+  message: 'The board appears once this yard has a track.',
 };
 
 function FlagSummary({ yardId }) {
@@ -77,7 +77,7 @@ function Board({ yardId, now, navigation }) {
         ) : null}
         {wide || side === 'queue' ? <CarQueue queue={queue} matches={matches} wide={wide} now={now} /> : null}
       </View>
-      <HeldBar now={now} />
+      <HeldBar />
       <Sheets queue={queue} now={now} navigation={navigation} />
     </>
   );
@@ -89,13 +89,18 @@ export default function TracksScreen({ navigation }) {
   const { online, syncedAt } = useSyncState();
   const hasTracks = useRecords((records) => Boolean(yard) && tracksOf(records, yard.id).length > 0, [yard]);
   const mayWork = useCan('cars.work');
+  const maySetUp = useCan('setup.manage');
+  const setUp = { label: 'Add a track', onPress: () => navigation.navigate('NewTrack') };
   const age = `${online ? 'Updated' : 'Offline, last updated'} ${formatAgo(syncedAt, now)}`;
   return (
     <Screen
       scroll={false}
-      subtitle={yard && `${age} · ${yard.name}`}
-      empty={!hasTracks && NO_TRACKS}
-      actions={[hasTracks && mayWork && { label: 'Select cars', icon: 'checkbox-outline', onPress: () => select([]) }]}
+      subtitle={age}
+      empty={!hasTracks && { ...NO_TRACKS, action: maySetUp ? setUp : undefined }}
+      actions={[
+        hasTracks && mayWork && { label: 'Add car', icon: 'add', onPress: () => navigation.navigate('RailcarForm') },
+        hasTracks && mayWork && { label: 'Select cars', icon: 'checkbox-outline', onPress: () => select([]) },
+      ]}
     >
       {hasTracks ? <Board key={yard.id} yardId={yard.id} now={now} navigation={navigation} /> : null}
     </Screen>

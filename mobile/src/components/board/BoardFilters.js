@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CAR_STATES } from '@domain/rail/vocabulary.js';
-import { useRecords } from '../../hooks/data';
+import { useNameOptions } from '../cars/useNameOptions';
 import { Button, IconButton, Row, SearchField, SelectField, Sheet } from '../kit';
 
 const STATES = ['expected', 'waiting', 'placed', 'released'].map((value) => ({
@@ -9,19 +9,9 @@ const STATES = ['expected', 'waiting', 'placed', 'released'].map((value) => ({
   label: CAR_STATES[value].label,
 }));
 
-const useNames = (table) =>
-  useRecords(
-    (records) =>
-      records
-        .all(table)
-        .map(({ id, name }) => ({ value: id, label: name }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
-    [table],
-  );
-
 function FilterSheet({ filters, onChange, onClose }) {
-  const customers = useNames('customers');
-  const commodities = useNames('commodities');
+  const customers = useNameOptions('customers');
+  const commodities = useNameOptions('commodities');
   const bind = (key) => ({ value: filters[key] ?? null, onChange: (value) => onChange({ ...filters, [key]: value }) });
   return (
     <Sheet title="Filter cars" onClose={onClose} footer={<Button title="Show cars" onPress={onClose} />}>

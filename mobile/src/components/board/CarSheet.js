@@ -4,8 +4,9 @@ import { nextPull } from '@domain/rail/serviceDays.js';
 import { CAR_STATES, carCan, carState } from '@domain/rail/vocabulary.js';
 import { hold, openSheet, resetBoard, select } from '../../context/boardStore';
 import { useCan, useRecords } from '../../hooks/data';
-import { formatDayTime, inCompanyZone, plural } from '../../utils/format';
 import { CarGoodsRows } from '../goods/CarGoodsRows';
+import { plural } from '../../utils/format';
+import { pullAdvice } from '../cars/CarDemurrageCard';
 import { ActionRow, Button, Grid, InfoRow, Sheet } from '../kit';
 import { CarWords } from './CarWords';
 import { arrive, depart, release, shove, SHOVE_WAYS, takeOff } from './commands';
@@ -51,12 +52,7 @@ export function CarSheet({ seen, now, onOpenCar }) {
         <InfoRow icon="lock-closed-outline" text={blockers.length > 4 ? `${behind}…` : behind} />
       ) : null}
       {car.holdReason ? <InfoRow icon="hand-left-outline" tone="amber" text={car.holdReason} /> : null}
-      {pull ? (
-        <InfoRow
-          icon="time-outline"
-          text={`Release by ${formatDayTime(pull.releaseBy)} to make ${inCompanyZone(pull.serviceDate).toFormat('cccc')}'s pull`}
-        />
-      ) : null}
+      {pull ? <InfoRow icon="time-outline" text={pullAdvice(pull)} /> : null}
       <CarGoodsRows car={car} />
       {mayWork ? (
         <>

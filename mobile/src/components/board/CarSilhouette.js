@@ -17,9 +17,11 @@ const BODIES = {
 
 const WHEELS = [14, 26, 94, 106].map((x) => `M${x - 4} 32a4 4 0 1 0 8 0a4 4 0 1 0 -8 0`).join('');
 
+const UNSQUEEZED = { flexShrink: 0 };
+
 export const CarSilhouette = memo(function CarSilhouette({ carType, tone, width }) {
   return (
-    <Svg aria-hidden width={width} height={width * 0.3} viewBox="0 0 120 36">
+    <Svg aria-hidden width={width} height={width * 0.3} viewBox="0 0 120 36" style={UNSQUEEZED}>
       <Path d={BODIES[carType]} fill={tones[tone].solid} fillRule="evenodd" />
       <Path d={WHEELS} fill={colors.textSecondary} />
     </Svg>

@@ -3,7 +3,7 @@ import { spotIdOf, spotName } from '@domain/rail/layout.js';
 import { suggestSpots } from '@domain/rail/suggestions.js';
 import { carCan } from '@domain/rail/vocabulary.js';
 import { colors, radius, space, touch } from '../../constants/theme';
-import { closeSheet, hold, openSheet, resetBoard, useBoard } from '../../context/boardStore';
+import { closeSheet, hold, openSheet, resetBoard, timeOfWrite, useBoard } from '../../context/boardStore';
 import { useRecords } from '../../hooks/data';
 import { formatDayTime } from '../../utils/format';
 import { Button, IconButton, Row, Sheet, Text, Touchable } from '../kit';
@@ -13,7 +13,8 @@ import { pressSpot } from './gestures';
 
 function Suggestions({ car, at }) {
   const suggestions = useRecords(
-    (records) => suggestSpots(records, car, at).map((one) => ({ ...one, name: spotName(records, one.spot.id) })),
+    (records) =>
+      suggestSpots(records, car, timeOfWrite(at)).map((one) => ({ ...one, name: spotName(records, one.spot.id) })),
     [car, at],
   );
   if (!suggestions.length) return <Text variant="secondary">No empty spot suits this car.</Text>;
@@ -47,11 +48,11 @@ function Verbs({ cars, selecting }) {
 }
 
 /** The cars in hand, and what can be done with them. */
-export function HeldBar({ now }) {
+export function HeldBar() {
   const { held, selecting, at, sheet } = useBoard();
   if (!held.length && !selecting) return null;
   const single = !selecting && held.length === 1;
-  const placingHint = single ? 'Choose a spot, or one suggested here' : 'Choose the spot for the first car';
+  const placingHint = single ? 'Choose a spot' : "Choose the first car's spot";
   const hint = selecting ? 'Choose cars on the board' : placingHint;
   return (
     <View style={styles.bar}>
@@ -65,7 +66,7 @@ export function HeldBar({ now }) {
       </Row>
       {held.length ? (
         <ScrollView horizontal contentContainerStyle={styles.choices} keyboardShouldPersistTaps="handled">
-          {single ? <Suggestions car={held[0]} at={at || now} /> : <Verbs cars={held} selecting={selecting} />}
+          {single ? <Suggestions car={held[0]} at={at} /> : <Verbs cars={held} selecting={selecting} />}
         </ScrollView>
       ) : null}
       <Sheet

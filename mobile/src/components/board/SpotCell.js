@@ -37,12 +37,7 @@ export const SpotCell = memo(function SpotCell(props) {
       <Touchable
         aria-label={[...name, ...marks].filter(Boolean).join(', ')}
         onPress={() => pressSpot(spotId)}
-        style={[
-          wide ? styles.cell : styles.row,
-          outOfService && styles.closed,
-          flagged && styles.flagged,
-          car.order && styles.held,
-        ]}
+        style={[wide ? styles.cell : styles.row, outOfService && styles.closed, car.order && styles.held]}
       >
         {wide ? (
           <>
@@ -89,7 +84,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   closed: { backgroundColor: colors.page },
-  flagged: { backgroundColor: tones.blue.tint },
   held: { backgroundColor: colors.brandTint, boxShadow: `inset 0 0 0 2px ${colors.brand}` },
   rail: {
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import { closure, warningsFor } from '@domain/rail/fit.js';
 import { liveCar, placedCarOn, spotIdOf, spotName } from '@domain/rail/layout.js';
 import { likelyMeant } from '@domain/rail/queue.js';
 import { CAR_STATES, carState } from '@domain/rail/vocabulary.js';
-import { resetBoard, useBoard } from '../../context/boardStore';
+import { resetBoard, timeOfWrite, useBoard } from '../../context/boardStore';
 import { useRecords } from '../../hooks/data';
 import { AskCrewToSpot } from '../crew/AskCrewToSpot';
 import { ActionRow, Banner, Button, confirm, FieldError, IconButton, Sheet, Text, TextField } from '../kit';
@@ -30,7 +30,7 @@ export function SpotSheet({ spot, queue, now }) {
   const [error, setError] = useState(null);
   const [failure, setFailure] = useState(null);
   const field = useRef(null);
-  const at = useBoard((state) => state.at) || now;
+  const at = useBoard((state) => state.at);
 
   const typedNumber = parseCarNumber(text);
   const candidates = [...queue.waiting, ...queue.expected];
@@ -40,14 +40,15 @@ export function SpotSheet({ spot, queue, now }) {
     const rowOf = (car) => {
       const target = spots?.[placeOf(car)];
       const warnings = target ? warningsFor(records, car, target).map(({ message }) => message) : [];
-      return { car, target, subtitle: [detailOf(records, car, now), ...warnings].join('\n') };
+      return { car, target, detail: detailOf(records, car, now), warnings };
     };
     const offered = candidates.filter(carFilter({ q: text.trim() })).slice(0, OFFERED);
     const typed = cut.filter((car) => !offered.some((one) => one.id === car.id));
     const placed = placedCarOn(records, spot.id);
     return {
       title: spotName(records, spot.id),
-      obstacle: closure(records, spot, at)?.message ?? (placed && `${placed.carNumber} is on this spot now`),
+      obstacle:
+        closure(records, spot, timeOfWrite(at))?.message ?? (placed && `${placed.carNumber} is on this spot now`),
       rows: [...typed, ...offered].map(rowOf),
       meant: typedNumber ? likelyMeant(records, candidates, typedNumber).slice(0, 2) : [],
     };
@@ -109,11 +110,18 @@ export function SpotSheet({ spot, queue, now }) {
           onPress={() => list(withCar(car))}
         />
       ))}
-      {view.rows.map(({ car, target, subtitle }) => (
+      {view.rows.map(({ car, target, detail, warnings }) => (
         <ActionRow
           key={car.carNumber}
           title={car.carNumber}
-          subtitle={subtitle}
+          subtitle={
+            <>
+              {detail}
+              {warnings.map((warning) => (
+                <Text key={warning} variant="label" tone="amber">{`\n${warning}`}</Text>
+              ))}
+            </>
+          }
           selected={placeOf(car) >= 0}
           right={placeOf(car) >= 0 && <Text variant="label">{target ? `Spot ${target.position}` : 'No room'}</Text>}
           onPress={() => list(placeOf(car) < 0 ? withCar(car) : cut.filter((one) => one.carNumber !== car.carNumber))}

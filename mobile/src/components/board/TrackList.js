@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { carOn, flagsOn, spotsOf, tracksOf } from '@domain/rail/layout.js';
-import { colors, layout, radius, space } from '../../constants/theme';
-import { useBoard } from '../../context/boardStore';
+import { colors, layout, radius, space, tones } from '../../constants/theme';
+import { timeOfWrite, useBoard } from '../../context/boardStore';
 import { useCan, useRecords } from '../../hooks/data';
 import { EmptyState } from '../kit';
 import { QUEUE_WIDTH } from './CarQueue';
@@ -17,7 +17,7 @@ const endOf = (track, end) => ([end, 'both'].includes(track.openEnd) ? 'open' : 
 const SpotRow = memo(function SpotRow({ track, spotIds, columns, last, wide, now }) {
   const held = useBoard((state) => state.held);
   const placing = useBoard((state) => state.held.length > 0 && !state.selecting);
-  const at = useBoard((state) => state.at) || now;
+  const at = useBoard((state) => state.at);
   const mayWork = useCan('cars.work');
   const cells = useRecords((records) =>
     spotIds.split(' ').map((spotId) => {
@@ -35,12 +35,12 @@ const SpotRow = memo(function SpotRow({ track, spotIds, columns, last, wide, now
         lowEnd: spot.position === 1 && endOf(track, 'low'),
         highEnd: spot.position === track.spotCount && endOf(track, 'high'),
         ...(car && { ...describeCar(records, car, now), tone: toneOfCar(records, car, now) }),
-        ...(placing && !order && describeFit(records, held, spot, at)),
+        ...(placing && !order && describeFit(records, held, spot, timeOfWrite(at))),
       };
     }),
   );
   return (
-    <View style={[styles.row, wide && styles.wideRow, last && styles.last]}>
+    <View style={[styles.row, wide && styles.wideRow, cells[0].flagged && styles.flagged, last && styles.last]}>
       {cells.map((cell) => (
         <View key={cell.spotId} style={{ width: `${100 / columns}%` }}>
           <SpotCell {...cell} trackName={track.name} wide={wide} mayWork={mayWork} />
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingBottom: space.xl },
   row: { flexDirection: 'row', backgroundColor: colors.surface },
+  flagged: { backgroundColor: tones.blue.tint },
   wideRow: { paddingHorizontal: space.md },
   last: { overflow: 'hidden', borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
 });

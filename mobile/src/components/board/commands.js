@@ -4,9 +4,9 @@ import { arriveCars, departCars, releaseCars } from '@domain/actions/railcars.js
 import { moveTo, noRoomForCut, shoveMoves, spotsForCut, swapMoves } from '@domain/rail/arrangements.js';
 import { closure, spotTaken } from '@domain/rail/fit.js';
 import { placedCarOn, spotIdOf, spotName, standingCarOn } from '@domain/rail/layout.js';
-import { resetBoard, useBoard } from '../../context/boardStore';
+import { resetBoard, timeOfWrite, useBoard } from '../../context/boardStore';
 import { useSyncStore } from '../../context/syncStore';
-import { perform, serverNow } from '../../hooks/data';
+import { perform } from '../../hooks/data';
 import { askReason, choose, confirm, toast } from '../kit';
 
 // The board's writes. Each throws its refusal, and otherwise puts the cars down and offers Undo.
@@ -66,7 +66,7 @@ export const shove = (moves) => arrange(moves, `${moves.length === 1 ? '1 car' :
 /** Each of `cars` is a record or, for a number that is new to the yard, just `{carNumber}`. */
 export async function placeCut(cars, start) {
   const records = currentRecords();
-  const refusal = closure(records, start, useBoard.getState().at || serverNow());
+  const refusal = closure(records, start, timeOfWrite(useBoard.getState().at));
   if (refusal) throw refusal;
   const spots = spotsForCut(records, cars, start);
   const placed = placedCarOn(records, start.id);

@@ -2,22 +2,18 @@ import { demurrageOf } from '@domain/demurrage.js';
 import { closure, warningsFor } from '@domain/rail/fit.js';
 import { spotsForCut } from '@domain/rail/arrangements.js';
 import { placedCarOn, standingCarOn } from '@domain/rail/layout.js';
-import { CAR_STATES, carState, HOLD_KINDS, LOAD_STATES } from '@domain/rail/vocabulary.js';
+import { HOLD_KINDS, LOAD_STATES } from '@domain/rail/vocabulary.js';
 import { isPending } from '../../hooks/data';
-import { formatDayTime, formatDuration, formatMoney, plural } from '../../utils/format';
 import { carProgress } from '../goods/common';
+import { formatDayTime } from '../../utils/format';
+import { DEMURRAGE_TONES, demurrageLabel } from '../cars/DemurragePill';
 
 // Words for the board. Cells get flat values, so that one redraws only when what it says changes.
 
 function clockOf(records, car, now) {
   if (!car.arrivedAt) return { clock: car.etaAt && `ETA ${formatDayTime(car.etaAt)}`, clockTone: 'sky' };
   const owed = demurrageOf(records, car, now);
-  if (owed?.level === 'over') {
-    return { clock: `${plural(owed.days, 'day')} over, ${formatMoney(owed.charge)}`, clockTone: 'red' };
-  }
-  if (!owed || car.releasedAt) return {};
-  const left = formatDuration(Date.parse(owed.freeUntil) - Date.parse(now));
-  return { clock: `${left} free left`, clockTone: owed.level === 'soon' ? 'amber' : 'green' };
+  return owed && { clock: demurrageLabel(car, owed, now), clockTone: DEMURRAGE_TONES[owed.level] };
 }
 
 export function describeCar(records, car, now) {
@@ -41,10 +37,9 @@ export function describeCar(records, car, now) {
   };
 }
 
-export function toneOfCar(records, car, now) {
-  const level = car.status === 'placed' && demurrageOf(records, car, now)?.level;
-  return { over: 'red', soon: 'amber' }[level] ?? CAR_STATES[carState(car)].tone;
-}
+/** For a car on a track. Blue is kept for flags there, so a released car is grey. */
+export const toneOfCar = (records, car, now) =>
+  car.status === 'released' ? 'grey' : DEMURRAGE_TONES[demurrageOf(records, car, now)?.level ?? 'free'];
 
 const SHORT = {
   track_protected: 'Blue flag',

@@ -28,7 +28,7 @@ function Charges({ demurrage, customer }) {
   );
 }
 
-const pullAdvice = ({ releaseBy, serviceDate }) =>
+export const pullAdvice = ({ releaseBy, serviceDate }) =>
   `Release by ${formatDayTime(releaseBy)} to make ${inCompanyZone(serviceDate).toFormat('cccc')}'s pull`;
 
 export function CarDemurrageCard({ car }) {

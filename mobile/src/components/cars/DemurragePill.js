@@ -6,7 +6,7 @@ import { Pill } from '../kit';
 export const NOT_BILLABLE = 'Not billable: no contract';
 export const DEMURRAGE_TONES = { over: 'red', soon: 'amber', free: 'green' };
 
-function labelOf(car, { level, days, charge, freeUntil }, now) {
+export function demurrageLabel(car, { level, days, charge, freeUntil }, now) {
   if (level === 'over') return `${plural(days, 'day')} over · ${formatMoney(charge)}`;
   if (car.releasedAt) return 'Released in free time';
   return `${formatDuration(Date.parse(freeUntil) - Date.parse(now))} free left`;
@@ -18,5 +18,5 @@ export function DemurragePill({ car }) {
   const demurrage = useRecords((records) => demurrageOf(records, car, now), [car, now]);
   if (!car.arrivedAt) return null;
   if (!demurrage) return <Pill label={NOT_BILLABLE} />;
-  return <Pill label={labelOf(car, demurrage, now)} tone={DEMURRAGE_TONES[demurrage.level]} icon="time-outline" />;
+  return <Pill label={demurrageLabel(car, demurrage, now)} tone={DEMURRAGE_TONES[demurrage.level]} icon="time-outline" />;
 }
