@@ -2,7 +2,7 @@ import * as locationActions from '../../domain/actions/locations.js';
 import * as stockActions from '../../domain/actions/stock.js';
 import { localDate } from '../../domain/calendar.js';
 import { id, optional, text } from '../../domain/shapes.js';
-import { listItems, listMovements, stockOnHand, stockTotals } from '../crud/goods.js';
+import { listItems, listMovements, loadOldestItems, stockOnHand, stockTotals } from '../crud/goods.js';
 import { needRow } from '../crud/records.js';
 import { pageQuery, pageShape, queryFlag, recordShape } from '../schemas/common.js';
 import { CSV_CONTENT_TYPE, toCsv } from '../services/csv.js';
@@ -23,7 +23,12 @@ const stockColumns = (timezone) => [
 export default function inventoryRoutes(api) {
   api.records('areas', { filters: { yardId: optional(id) }, orderBy: ['name', 'id'] });
   api.records('locations', { filters: { yardId: optional(id), areaId: optional(id) }, orderBy: ['code', 'id'] });
-  for (const action of Object.values({ ...locationActions, ...stockActions })) api.action(action);
+  const { shipGoods, ...otherActions } = { ...locationActions, ...stockActions };
+  for (const action of Object.values(otherActions)) api.action(action);
+  api.action(shipGoods, {
+    work: async (tx, input) =>
+      tx.perform(shipGoods, { ...input, oldestItemIds: input.itemId ? undefined : await loadOldestItems(tx, input) }),
+  });
 
   api.read(
     '/inventory',

@@ -97,3 +97,20 @@ export async function stockTotals(context, { id: customerId }) {
   }
   return unpaged([...totals.values()]);
 }
+
+const OLDEST_AT_ONCE = 20;
+
+/** Loads the oldest items that an outbound line can draw on, and gives their ids if they hold `quantity`. */
+export async function loadOldestItems(tx, { shipmentLineId, quantity }) {
+  const wanted = await tx.run((records) => {
+    const { shipmentId, commodityId } = records.need('shipmentLines', shipmentLineId);
+    const { customerId, yardId } = records.need('shipments', shipmentId);
+    return { customerId, commodityId, yardId };
+  });
+  const query = matching(rowsOf(tx.db, tx.companyId, 'items').where(IN_PLAY), wanted);
+  const oldest = await query.orderBy('receivedAt').orderBy('id').limit(OLDEST_AT_ONCE).execute();
+  if (sum(oldest.map((item) => item.quantity)).lt(quantity)) return undefined;
+  const ids = oldest.map((item) => item.id);
+  await tx.preload('items', 'id', ids);
+  return ids;
+}

@@ -51,8 +51,18 @@ export async function up(schema) {
   await schema.companyIndex('containers', ['shipmentId']);
   await schema.companyIndex('containers', ['isoNumber']);
   await schema.companyIndex('items', ['locationId', 'inPlay']);
-  await schema.companyIndex('items', ['customerId', 'inPlay']);
-  await schema.companyIndex('items', ['inPlay', 'receivedAt', 'id']);
+  await schema.companyIndex('items', ['customerId', 'inPlay', 'commodityId', 'receivedAt', 'id']);
+  // With the searched columns, so that a search reads only the rows that match.
+  await schema.companyIndex('items', [
+    'inPlay',
+    'receivedAt',
+    'id',
+    'yardId',
+    'lot',
+    'customerId',
+    'commodityId',
+    'locationId',
+  ]);
   await schema.companyIndex('items', ['inPlay', 'version']);
   await schema.companyIndex('movements', ['rootItemId']);
 }

@@ -71,7 +71,9 @@ export const shipGoods = defineAction({
     const target = needLine(records, input.shipmentLineId, 'outbound');
     const picked = input.itemId && records.need('items', input.itemId);
     if (picked) refuseOtherGoods(picked, target, 'itemId');
-    const stock = picked ? [picked] : stockFor(records, target.shipment, target.line);
+    // The server names the oldest items, so that it need not load all of a customer's stock.
+    const oldest = input.oldestItemIds?.map((itemId) => records.need('items', itemId));
+    const stock = picked ? [picked] : (oldest ?? stockFor(records, target.shipment, target.line));
     const items = sendOut(records, target, stock, quantityIn(target.commodity, input), input, act);
     return { item: items[0], items, shipment: shipmentNow(records, target.shipment.id), warnings: act.warnings };
   },
