@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { cancelTask, completeTask, deleteTask, startTask } from '@domain/actions/tasks.js';
-import { mayWorkOn, TASK_TYPES } from '@domain/crew/tasks.js';
+import { mayWorkOn } from '@domain/crew/tasks.js';
 import { PhotoStrip } from '../components/crew/PhotoStrip';
-import { assigneeName, carText, taskPills } from '../components/crew/TaskCard';
+import { TaskSummary } from '../components/crew/TaskCard';
 import { TaskWork } from '../components/crew/TaskWork';
-import { Button, Card, confirm, ListCard, MultilineField, Row, Screen } from '../components/kit';
-import { perform, useCan, useNow, usePending, useRecord, useRecords, useUser } from '../hooks/data';
-import { formatDateTime } from '../utils/format';
+import { Button, Card, confirm, MultilineField, Row, Screen } from '../components/kit';
+import { perform, useCan, useRecord, useUser } from '../hooks/data';
 
 const LINKS = {
   railcar: ['Railcar', 'Open the car'],
@@ -15,25 +14,12 @@ const LINKS = {
 };
 
 function Summary({ task, navigation }) {
-  const [assignee, car, doer] = useRecords(
-    (records) => [assigneeName(records, task), carText(records, task), records.get('users', task.completedBy)?.name],
-    [task],
-  );
   const [screen, label] = LINKS[task.linkType] ?? [];
   const openLink = () => navigation.navigate(screen, { id: task.linkId });
   return (
-    <ListCard
-      title={task.title}
-      subtitle={TASK_TYPES[task.type].label}
-      pills={taskPills(task, useNow())}
-      pending={usePending(task.id)}
-      rows={[
-        car && { icon: 'train-outline', text: car },
-        { icon: 'person-outline', text: assignee },
-        task.dueAt && { icon: 'time-outline', text: `Due ${formatDateTime(task.dueAt)}` },
-        doer && { icon: 'checkmark-outline', text: `Completed by ${doer}, ${formatDateTime(task.completedAt)}` },
-        task.note && { icon: 'document-text-outline', text: task.note },
-      ]}
+    <TaskSummary
+      detailed
+      task={task}
       footer={screen && <Button title={label} variant="secondary" small onPress={openLink} />}
     />
   );

@@ -7,7 +7,7 @@ import { ListCard } from '../kit';
 
 export const assigneeName = (records, task) => records.get('users', task.assigneeId)?.name ?? 'Unassigned';
 
-export function carText(records, task) {
+function carText(records, task) {
   const car = task.linkType === 'railcar' && records.get('railcars', task.linkId);
   return car && [car.carNumber, task.spotId && spotName(records, task.spotId)].filter(Boolean).join(' to ');
 }
@@ -17,9 +17,12 @@ export const taskPills = (task, now) => [
   TASK_STATUSES[task.status],
 ];
 
-export function TaskCard({ task }) {
-  const navigation = useNavigation();
-  const [assignee, car] = useRecords((records) => [assigneeName(records, task), carText(records, task)], [task]);
+/** Further props go to the ListCard. `detailed` adds who completed the task, and its note. */
+export function TaskSummary({ task, detailed, ...card }) {
+  const [assignee, car, doer] = useRecords(
+    (records) => [assigneeName(records, task), carText(records, task), records.get('users', task.completedBy)?.name],
+    [task],
+  );
   return (
     <ListCard
       title={task.title}
@@ -30,8 +33,16 @@ export function TaskCard({ task }) {
         car && { icon: 'train-outline', text: car },
         { icon: 'person-outline', text: assignee },
         task.dueAt && { icon: 'time-outline', text: `Due ${formatDateTime(task.dueAt)}` },
+        detailed &&
+          doer && { icon: 'checkmark-outline', text: `Completed by ${doer}, ${formatDateTime(task.completedAt)}` },
+        detailed && task.note && { icon: 'document-text-outline', text: task.note },
       ]}
-      onPress={() => navigation.navigate('Task', { id: task.id })}
+      {...card}
     />
   );
+}
+
+export function TaskCard({ task }) {
+  const navigation = useNavigation();
+  return <TaskSummary task={task} onPress={() => navigation.navigate('Task', { id: task.id })} />;
 }
