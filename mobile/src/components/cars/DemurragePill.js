@@ -18,5 +18,7 @@ export function DemurragePill({ car }) {
   const demurrage = useRecords((records) => demurrageOf(records, car, now), [car, now]);
   if (!car.arrivedAt) return null;
   if (!demurrage) return <Pill label={NOT_BILLABLE} />;
-  return <Pill label={demurrageLabel(car, demurrage, now)} tone={DEMURRAGE_TONES[demurrage.level]} icon="time-outline" />;
+  return (
+    <Pill label={demurrageLabel(car, demurrage, now)} tone={DEMURRAGE_TONES[demurrage.level]} icon="time-outline" />
+  );
 }
