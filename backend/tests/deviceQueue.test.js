@@ -81,6 +81,44 @@ test('a refusal stays visible while the rest go on, with the car that the server
   assert.deepEqual(boardOf(device, track), ['OTHX 5', 'ABCX 4', null]);
 });
 
+test('a refused action that is tried again keeps its ids, so that the actions after it can follow', async (t) => {
+  const { admin, track, device } = await yardWithDevice(t);
+  device.online = false;
+  const placed = await place(device, track.spots[0], 'ABCX 6');
+  const released = await device.engine.perform(releaseCar, { id: placed.result.id });
+  await device.engine.sync();
+  Object.assign(device, { online: true, fault: ({ url }) => url.endsWith('/place') && 409 });
+  await device.engine.sync();
+  assert.equal(device.engine.queue.filter((entry) => entry.error).length, 2);
+  device.fault = () => null;
+  for (const { key } of [placed, released]) await device.engine.retry(key);
+  await device.engine.sync();
+  assert.equal((await admin.get(`/railcars/${placed.result.id}`)).status, 'released');
+  assert.ok(!device.engine.queue.some((entry) => entry.error));
+});
+
+test('an action that another tab has dismissed is not sent', async (t) => {
+  const { track, device, numbersOn } = await yardWithDevice(t);
+  device.online = false;
+  const { key } = await place(device, track.spots[0], 'ABCX 7');
+  await device.engine.sync();
+  await device.engine.store.removeActions([{ key }]);
+  device.online = true;
+  await device.engine.sync();
+  assert.deepEqual([await numbersOn(track), boardOf(device, track)], Array(2).fill([null, null, null]));
+});
+
+test('a write that was done is not shown as refused when its resend is', async (t) => {
+  const { admin, track, device } = await yardWithDevice(t);
+  device.fault = ({ method }) => method === 'POST' && 'lose reply';
+  await place(device, track.spots[0], 'ABCX 8');
+  await device.engine.sync();
+  await admin.patch(`/users/${device.engine.user.id}`, { role: 'viewer' });
+  device.fault = () => null;
+  await device.engine.sync({ catchUp: true });
+  assert.deepEqual([device.engine.unsent, device.engine.queue.filter((entry) => entry.error)], [[], []]);
+});
+
 test('3 devices and 1,000 actions on a bad network: each is applied once or refused, and all boards agree', async (t) => {
   const draws = fc.sample(fc.noBias(fc.nat(1e9)), { seed: 20270106, numRuns: 40_000 });
   let drawn = 0;

@@ -51,13 +51,16 @@ async function exchange(config) {
 export const postOpen = async (url, data) => (await exchange({ method: 'POST', url, data })).data;
 
 async function tradeRefreshToken() {
+  // On a shared phone, someone else may have signed in by the time that a slow reply comes.
+  const { userId } = signInState;
   try {
     const { refreshToken } = (await readTokens()) ?? {};
     const session = await postOpen('/auth/refresh', { refreshToken });
+    if (signInState.userId !== userId) return;
     await saveTokens(session);
     signInState.onRefreshed(session);
   } catch (error) {
-    if (error.status === 401) signInState.onEnded();
+    if (error.status === 401 && signInState.userId === userId) signInState.onEnded();
     throw error;
   }
 }

@@ -23,9 +23,7 @@ function AnotherSpot({ entry, engine }) {
 
   function place(spotId) {
     setChoosing(false);
-    // A new car keeps its id, so that its waiting photos still find it.
-    const newRailcarId = entry.carsMade?.[move.carNumber];
-    engine.retry(entry.key, { moves: [{ ...move, spotId, newRailcarId }] }).catch(toast.error);
+    engine.retry(entry.key, { moves: [{ ...move, spotId }] }).catch(toast.error);
   }
   return (
     <>

@@ -12,10 +12,13 @@ export class DeviceStore {
     return (await this.storage.keys()).filter((key) => key.startsWith(prefix));
   }
 
-  /** The stored actions whose keys are not in `known`. */
-  async readQueue(known) {
-    const keys = (await this.#keys(this.queuePrefix)).filter((key) => !known.has(key.slice(this.queuePrefix.length)));
-    return (await this.storage.read(keys)).filter(Boolean).map((text) => JSON.parse(text));
+  async queueKeys() {
+    return (await this.#keys(this.queuePrefix)).map((key) => key.slice(this.queuePrefix.length));
+  }
+
+  async readActions(keys) {
+    const texts = await this.storage.read(keys.map((key) => this.queuePrefix + key));
+    return texts.filter(Boolean).map((text) => JSON.parse(text));
   }
 
   saveActions(entries) {

@@ -59,10 +59,10 @@ export class SyncEngine {
   }
 
   /** Checks an action against the records, stores it, shows it and starts sending. Gives `{key, result}`. */
-  async perform(action, input) {
+  async perform(action, input, key = randomId()) {
     const now = this.now();
     const order = Math.max(Date.parse(now), (this.queue.at(-1)?.order ?? 0) + 1);
-    const entry = queuedAction(action, input, { key: randomId(), order, now });
+    const entry = queuedAction(action, input, { key, order, now });
     entry.label = action.describe(this.records, entry.input);
     const { result, error, touched } = this.#attempt(entry);
     // A record that the device does not hold is for the server to judge.
@@ -82,11 +82,12 @@ export class SyncEngine {
     return { key: entry.key, result };
   }
 
-  /** Queues a refused action again, with the time that it really happened. */
+  /** Queues a refused action again, with its own time and key, and so with the same ids for what it makes. */
   async retry(key, changes) {
     const { name, input } = this.queue.find((entry) => entry.key === key);
-    await this.perform(ACTIONS[name], { ...input, ...changes });
-    await this.dismiss(key);
+    await this.perform(ACTIONS[name], { ...input, ...changes }, key);
+    this.queue = this.queue.filter((entry) => !(entry.key === key && entry.error));
+    this.#show();
   }
 
   async dismiss(key) {
@@ -140,11 +141,20 @@ export class SyncEngine {
     }
   }
 
+  /** Takes up what other tabs have queued, and lets go of what they have finished or dismissed. */
   async #readQueue() {
-    const found = (await this.store.readQueue(this.#known)).filter((entry) => !this.#known.has(entry.key));
+    const held = this.queue.filter((entry) => !entry.seq);
+    const stored = new Set(await this.store.queueKeys());
+    const gone = held.filter((entry) => !stored.has(entry.key));
+    this.queue = this.queue.filter((entry) => !gone.includes(entry));
+    for (const { key } of gone) this.#known.delete(key);
+    this.#behind ||= gone.length > 0;
+
+    const isNew = (key) => !this.#known.has(key);
+    const found = (await this.store.readActions([...stored].filter(isNew))).filter((entry) => isNew(entry.key));
     for (const entry of found) this.#known.add(entry.key);
     this.queue = [...this.queue, ...found].sort((a, b) => a.order - b.order);
-    return found.length > 0;
+    return found.length + gone.length > 0;
   }
 
   async #catchUp(next) {
@@ -176,10 +186,12 @@ export class SyncEngine {
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const { code, message, fields, details } = error;
-      entry.error = { code, message, fields, details };
+      // A resend can be refused, after a change of role, although the first sending was done.
+      if (this.#included.has(entry.key)) entry.seq = this.replica.seq;
+      else entry.error = { code, message, fields, details };
       await this.store.saveActions([entry]);
       this.#behind = true;
-      this.onEvent('refused', { entry, error });
+      if (entry.error) this.onEvent('refused', { entry, error });
     }
     this.#showSoon();
     this.#saveSoon();
