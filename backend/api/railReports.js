@@ -12,9 +12,9 @@ import { snapshotOf } from '../services/yardSnapshot.js';
 const MOST_DAYS = 731;
 
 async function figures(tx, { id: yardId, from, to }) {
+  await tx.run((records) => records.need('yards', yardId));
   if (to < from) throw invalid('The period ends before it starts', 'to');
   if (daysBetween(from, to) > MOST_DAYS) throw invalid('Choose two years at most', 'from');
-  await tx.run((records) => records.need('yards', yardId));
   const since = startOfDate(from, tx.records.company.timezone);
   const history = {
     visits: await visitsSince(tx, yardId, since),
