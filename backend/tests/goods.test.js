@@ -255,3 +255,31 @@ test('without signal, goods are moved before their receipt is sent, and two crew
   );
   assert.equal((await admin.get(`/customers/${inbound.customerId}/stock`)).items[0].quantity, '20');
 });
+
+test('cars of one shipment are emptied in turn, and one is reloaded for another customer', async () => {
+  const { admin, addCustomer, addCommodity, shipment, onLine, refuses } = await goodsYard();
+  const inbound = await shipment('inbound', 20, { mode: 'rail', carNumbers: ['TYDX 81', 'TYDX 82'] });
+  const ids = (await admin.get(`/shipments/${inbound.id}`)).railcars.map(({ id }) => id);
+  const loadStates = () => Promise.all(ids.map(async (id) => (await admin.get(`/railcars/${id}`)).loadState));
+  for (const id of ids) await admin.post(`/railcars/${id}/arrive`, {});
+  const [railcarId, secondId] = ids;
+  await admin.post('/receive', onLine(inbound, 12, { railcarId, carDone: true }));
+  assert.deepEqual(await loadStates(), ['empty', 'loaded']);
+
+  const customerId = (await addCustomer()).id;
+  const commodityId = (await addCommodity({ name: 'Rebar' })).id;
+  const theirs = { customerId, lines: [{ commodityId, quantity: 5 }] };
+  await admin.post('/receive', onLine(await shipment('inbound', 5, theirs), 5));
+  const outbound = await shipment('outbound', 5, { ...theirs, mode: 'rail' });
+  await refuses('/ship', onLine(outbound, 2, { railcarId: secondId }), 'railcarId');
+  await admin.post('/ship', onLine(outbound, 2, { railcarId }));
+  assert.deepEqual(await loadStates(), ['part', 'loaded']);
+  await admin.post('/ship', onLine(outbound, 3, { railcarId }));
+  const last = await admin.post('/receive', onLine(inbound, 8, { railcarId: secondId }));
+  assert.deepEqual([last.shipment.status, await loadStates()], ['completed', ['loaded', 'empty']]);
+  const car = await admin.get(`/railcars/${railcarId}`);
+  assert.deepEqual(
+    [car.shipmentId, car.customerId, car.commodityId, car.billedCustomerId],
+    [outbound.id, customerId, commodityId, inbound.customerId],
+  );
+});

@@ -69,7 +69,7 @@ export function completeTasks(records, linkId, type, act) {
 
 const TASK_TYPE = { inbound: 'unload', outbound: 'load' };
 
-function updateCar(records, shipment, { railcarId, carDone }, act) {
+function updateCar(records, shipment, line, { railcarId, carDone }, act) {
   const car = records.need('railcars', railcarId);
   const inbound = shipment.direction === 'inbound';
   const refuse = (problem) => invalid(`${car.carNumber} ${problem}`, 'railcarId');
@@ -83,7 +83,7 @@ function updateCar(records, shipment, { railcarId, carDone }, act) {
   const done = carDone || shipment.status === 'completed';
   const fields = {
     loadState: done ? (inbound ? 'empty' : 'loaded') : 'part',
-    ...(joins && { shipmentId: shipment.id, customerId: shipment.customerId }),
+    ...(joins && { shipmentId: shipment.id, customerId: shipment.customerId, commodityId: line.commodityId }),
   };
   changeCar(records, car, fields, { kind: inbound ? 'unloaded' : 'loaded' }, act);
   if (done) completeTasks(records, car.id, TASK_TYPE[shipment.direction], act);
@@ -98,7 +98,7 @@ export function handleLine(records, { line, shipment, commodity }, quantity, inp
   }
   records.patch('shipmentLines', line.id, { handledQty: toQuantity(quantity.plus(line.handledQty)) });
   const updated = refreshStatus(records, shipment.id, act.at);
-  if (input.railcarId) updateCar(records, updated, input, act);
+  if (input.railcarId) updateCar(records, updated, line, input, act);
   if (updated.status === 'completed') completeTasks(records, shipment.id, TASK_TYPE[shipment.direction], act);
   return { shipmentId: shipment.id, shipmentLineId: line.id, railcarId: input.railcarId };
 }
