@@ -1,8 +1,12 @@
+import { sql } from 'kysely';
 import { parseCarSearch } from '../../domain/carNumber.js';
 import { carView } from '../../domain/rail/views.js';
 import { IN_PLAY } from '../core/ledger/rows.js';
 import { pageOf } from '../core/paging.js';
 import { matching, rowsOf } from './records.js';
+
+// Written as in its index, which keeps a search by digits from reading every visit.
+const LAST_DIGITS = sql`substr("carNumber", length("carNumber") - 2)`;
 
 /** `matchesCarSearch` in SQL. */
 function searched(query, text) {
@@ -12,7 +16,8 @@ function searched(query, text) {
   const patterns = [`${mark}% %${digits}`];
   if (digits.startsWith('0')) patterns.push(`${mark}% ${digits.replace(/^0+/, '')}`);
   if (mark) patterns.push(`${mark}% ${digits}%`);
-  return query.where((row) => row.or(patterns.map((pattern) => row('carNumber', 'like', pattern))));
+  const narrowed = !mark && Number(digits) >= 100 ? query.where(LAST_DIGITS, '=', digits.slice(-3)) : query;
+  return narrowed.where((row) => row.or(patterns.map((pattern) => row('carNumber', 'like', pattern))));
 }
 
 /** Newest visit first, unless sorted otherwise. Sorting by a time leaves out the cars that lack it. */

@@ -33,5 +33,6 @@ export async function up(schema) {
   });
   await schema.companyIndex('documents', ['shipmentId']);
   await schema.companyIndex('shipments', ['expectedAt', 'id']);
+  await schema.companyIndex('shipments', ['status', 'expectedAt', 'id']);
   await schema.companyIndex('shipmentLines', ['shipmentId']);
 }

@@ -39,6 +39,9 @@ export async function up(schema) {
   await schema.companyIndex('railcars', ['inPlay', 'carNumber'], { unique: true, where: '"inPlay" = true' });
   await schema.companyIndex('railcars', ['carNumber']);
   await schema.companyIndex('railcars', ['createdAt', 'id']);
+  await schema.companyIndex('railcars', ['customerId', 'createdAt', 'id']);
+  const lastDigits = '(substr("carNumber", length("carNumber") - 2))';
+  await schema.companyIndex('railcars', [lastDigits, 'createdAt', 'id'], { suffix: 'lastDigits' });
   await schema.companyIndex('railcars', ['shipmentId'], { where: '"shipmentId" is not null' });
   await schema.companyIndex('railcars', ['departedAt'], { where: '"departedAt" is not null' });
 

@@ -3,12 +3,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { ACTIONS } from '../../domain/actions/index.js';
 import { DAY } from '../../domain/calendar.js';
 import { withDatabase } from '../core/database/index.js';
 import { appliedMigrations, applyMigrations, MIGRATIONS } from '../core/database/migrate.js';
 import { UPGRADE_COPIES } from '../core/database/sqliteUpkeep.js';
 import { createCleanup, KEY_DAYS } from '../crud/cleanup.js';
 import { apiClient, assertRefusal, createCompany, uniqueEmail } from './support/company.js';
+import { openDevice } from './support/device.js';
 import { allRows, newInstallation, SQLITE_ONLY, withDatabaseOf } from './support/installation.js';
 import { runCommand } from './support/process.js';
 import { startServer } from './support/server.js';
@@ -61,21 +63,28 @@ test('expired sign-ins, invitations and keys are cleaned up, and the history sta
   );
 });
 
-test('a write that finds no room is refused with 503, and goes through once there is', SQLITE_ONLY, async (t) => {
+test('a write that finds no room gets an error, and stays queued until there is', SQLITE_ONLY, async (t) => {
   const server = await startServer({ env: { ...(await newInstallation()), LOG_LEVEL: 'silent' } });
   t.after(server.stop);
   const { admin, yard } = await createCompany(server);
-  const addTrack = () =>
-    admin.request('POST', '/tracks', { yardId: yard.id, name: 'Long', spotCount: 200 }, { 'idempotency-key': 'track' });
+  const { engine } = await openDevice(admin);
+  t.after(() => engine.close());
+  const track = { yardId: yard.id, name: 'Long', spotCount: 200 };
   // SQLite then reports SQLITE_FULL, just as it does on a full disk.
   const limitPages = (pages) => sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.app.db);
 
   await limitPages(1);
-  assert.match(assertRefusal(await addTrack(), 503, 'unavailable').message, /disk is full/);
-  assert.deepEqual((await admin.get('/tracks')).items, []);
+  assert.match(
+    assertRefusal(await admin.request('POST', '/tracks', track), 503, 'unavailable').message,
+    /disk is full/,
+  );
+  await engine.perform(ACTIONS.addTrack, track);
+  await engine.sync();
+  assert.deepEqual([engine.unsent.length, (await admin.get('/tracks')).items], [1, []]);
+
   await limitPages(1_000_000);
-  assert.equal((await addTrack()).status, 201);
-  assert.equal((await admin.get('/tracks')).items[0].spots.length, 200);
+  await engine.sync();
+  assert.deepEqual([engine.unsent.length, (await admin.get('/tracks')).items[0].spots.length], [0, 200]);
 });
 
 test('/health fails when the data folder has gone', async (t) => {

@@ -59,8 +59,15 @@ export function findOnPath(...names) {
   return names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(isExecutable);
 }
 
+/** npm hands a SIGTERM to the shell that it runs a script in, and that shell dies without passing it on. */
+function endWithNpm() {
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || process.kill(process.pid, 'SIGTERM'), 250).unref();
+}
+
 /** Runs a script's body, and ends with a plain message instead of a stack trace when it fails. */
 export async function main(work) {
+  if (process.env.npm_lifecycle_event) endWithNpm();
   try {
     await work();
   } catch (error) {

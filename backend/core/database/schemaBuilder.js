@@ -29,12 +29,12 @@ export function schemaBuilder(db, textType) {
     await builder.addPrimaryKeyConstraint(`${name}_pk`, primaryKey).execute();
   }
 
-  /** `where` is SQL that both databases understand. */
-  async function index(name, columns, { unique = false, where } = {}) {
+  /** `where`, and any column in brackets, is SQL that both databases understand. Such a column needs a `suffix`. */
+  async function index(name, columns, { unique = false, where, suffix = columns.join('_') } = {}) {
     let builder = db.schema
-      .createIndex(`${name}_${columns.join('_')}`)
+      .createIndex(`${name}_${suffix}`)
       .on(name)
-      .columns(columns);
+      .expression(sql.join(columns.map((column) => (column.startsWith('(') ? sql.raw(column) : sql.id(column)))));
     if (unique) builder = builder.unique();
     await (where ? builder.where(sql.raw(where)) : builder).execute();
   }
